@@ -11,5 +11,5 @@ export const LOGO_SHAPES: readonly LogoShape[] = [
   },
   { path: 'M50 17L70.4 27.8L50 38.6L29.6 27.8Z', fill: '#FFE399' },
   { path: 'M28.2 31L48.2 41.6V65L28.2 54.4Z', fill: '#F4C300' },
-  { path: 'M71.8 31L51.8 41.6V65L71.8 54.4Z', fill: '#D9A600' },
+  { path: 'M71.8 31L51.8 41.6V65L71.8 54.4Z', fill: '#D9A400' },
 ];
