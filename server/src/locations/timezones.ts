@@ -1,0 +1,48 @@
+// The only module that reads time zone data. It uses moment-timezone's copy because Node's own can be a year old.
+import moment from 'moment-timezone';
+
+import type { Country, TimezoneOffset } from './schemas.ts';
+
+/** Returns the IANA spelling of `name`, which may be in any case, or null for an unknown time zone. */
+export function findTimezone(name: string): string | null {
+  return moment.tz.zone(name)?.name ?? null;
+}
+
+export function listCountryTimezones(country: Country): string[] {
+  return moment.tz.zonesForCountry(country);
+}
+
+/** Returns the YYYY-MM-DD date of `instant` in `timezone`. */
+export function getLocalDate(instant: Date, timezone: string): string {
+  const localTime = instant.getTime() + getOffsetMinutes(instant.getTime(), timezone) * 60_000;
+  return new Date(localTime).toISOString().slice(0, 10);
+}
+
+/** Returns the instant at which clocks in `timezone` show `localTime` (HH:mm) on `localDate` (YYYY-MM-DD). */
+export function getInstant(localDate: string, localTime: string, timezone: string): Date {
+  return moment.tz(`${localDate}T${localTime}`, getZone(timezone).name).toDate();
+}
+
+/** Lists the offsets of `timezone` from the start of `currentYear - 1` to the end of `currentYear + 2`, in UTC years. */
+export function listTimezoneOffsets(timezone: string, currentYear: number): TimezoneOffset[] {
+  const startTime = Date.UTC(currentYear - 1, 0, 1);
+  const endTime = Date.UTC(currentYear + 3, 0, 1);
+  const transitionTimes = getZone(timezone).untils.filter((time) => time > startTime && time < endTime);
+  return [startTime, ...transitionTimes].map((time) => ({
+    startsAt: new Date(time).toISOString(),
+    offsetMinutes: getOffsetMinutes(time, timezone),
+  }));
+}
+
+function getZone(timezone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timezone);
+  if (zone === null) {
+    throw new RangeError(`timezone "${timezone}" is not an IANA time zone`);
+  }
+  return zone;
+}
+
+/** moment-timezone counts minutes west of UTC. Subtracting from 0 avoids a negative zero. */
+function getOffsetMinutes(time: number, timezone: string): number {
+  return 0 - getZone(timezone).utcOffset(time);
+}
