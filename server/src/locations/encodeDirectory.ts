@@ -7,8 +7,8 @@ import type { Directory } from './schemas.ts';
 export type ContentEncoding = 'br' | 'gzip' | 'identity';
 
 export interface EncodedDirectory {
-  /** Derived from the content, so that all servers agree. Weak, because it covers every encoding. */
-  etag: string;
+  /** The same on every server that holds this version. */
+  contentHash: string;
   bodies: Record<ContentEncoding, Uint8Array<ArrayBuffer>>;
 }
 
@@ -22,5 +22,5 @@ export async function encodeDirectory(directory: Directory): Promise<EncodedDire
   const json = JSON.stringify(directory);
   const identity = Buffer.from(json);
   const [br, gzip] = await Promise.all([compressWithBrotli(identity, BROTLI_OPTIONS), compressWithGzip(identity)]);
-  return { etag: `W/"${computeSha256(json)}"`, bodies: { br, gzip, identity } };
+  return { contentHash: computeSha256(json), bodies: { br, gzip, identity } };
 }

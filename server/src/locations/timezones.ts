@@ -1,6 +1,7 @@
 // The only module that reads time zone data. It uses moment-timezone's copy because Node's own can be a year old.
 import moment from 'moment-timezone';
 
+import { MINUTE_MS } from '../time.ts';
 import type { Country, TimezoneOffset } from './schemas.ts';
 
 /** Returns the IANA spelling of `name`, which may be in any case, or null for an unknown time zone. */
@@ -14,7 +15,7 @@ export function listCountryTimezones(country: Country): string[] {
 
 /** Returns the YYYY-MM-DD date of `instant` in `timezone`. */
 export function getLocalDate(instant: Date, timezone: string): string {
-  const localTime = instant.getTime() + getOffsetMinutes(instant.getTime(), timezone) * 60_000;
+  const localTime = instant.getTime() + getOffsetMinutes(instant.getTime(), timezone) * MINUTE_MS;
   return new Date(localTime).toISOString().slice(0, 10);
 }
 
