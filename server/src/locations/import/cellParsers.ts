@@ -1,0 +1,95 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+import { normalizeIdentifier } from '../../http/fields.ts';
+import { LOCATION_ID_PATTERN } from '../schemas.ts';
+import { findTimezone } from '../timezones.ts';
+import { CellError } from './faults.ts';
+
+const MAX_TEXT_LENGTH = 100;
+const MAX_DAY_COUNT = 365;
+
+/** Makes headers and keywords comparable: "Postal Code" and "postal_code" both give "postalcode". */
+export function normalizeKeyword(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z\d]/g, '');
+}
+
+/** `spellingsByValue` lists, for each value, the keywords that mean it. */
+export function createKeywordParser<const Value>(
+  spellingsByValue: [value: Value, spellings: string[]][],
+  expectedText: string,
+): (text: string) => Value {
+  const valuesByKeyword = new Map(
+    spellingsByValue.flatMap(([value, spellings]) =>
+      spellings.map((spelling) => [normalizeKeyword(spelling), value] as const),
+    ),
+  );
+  return function parseKeyword(text: string): Value {
+    const value = valuesByKeyword.get(normalizeKeyword(text));
+    if (value === undefined) throw new CellError(`is not ${expectedText}`);
+    return value;
+  };
+}
+
+export function parseId(text: string): string {
+  if (!LOCATION_ID_PATTERN.test(text)) {
+    throw new CellError('is not 1–64 letters, digits, hyphens or underscores, starting with a letter or digit');
+  }
+  return text;
+}
+
+export function parseText(text: string): string {
+  if (text.length > MAX_TEXT_LENGTH) throw new CellError(`is longer than ${MAX_TEXT_LENGTH} characters`);
+  if (/^#(N\/A|[A-Z/0]+[!?])$/.test(text)) throw new CellError('is a spreadsheet formula error');
+  return text;
+}
+
+/** Restores the leading zero that a spreadsheet drops from a ZIP. `listRowFaults` compares the result with the region. */
+export function parsePostalCode(text: string): string {
+  const compactText = text.toUpperCase().replace(/[ \u2010-\u2015-]/g, '');
+  if (/^([A-Z]\d){3}$/.test(compactText)) return `${compactText.slice(0, 3)} ${compactText.slice(3)}`;
+  if (/^\d{4,5}$/.test(compactText)) return compactText.padStart(5, '0');
+  if (/^\d{8,9}$/.test(compactText)) return `${compactText.slice(0, -4).padStart(5, '0')}-${compactText.slice(-4)}`;
+  throw new CellError('is not a ZIP code such as 98230 or a postal code such as V6B 1A1');
+}
+
+/** Rounds to six decimals (11 cm), so that a spreadsheet's floating-point noise is not a change. */
+export function parseCoordinate(text: string): number {
+  const decimalText = text
+    .replace(/^[\u2013\u2212]/, '-')
+    .replace(',', '.')
+    .replace(/°$/, '');
+  if (!/^[+-]?\d{1,3}(\.\d+)?$/.test(decimalText)) throw new CellError('is not in decimal degrees, such as -122.7471');
+  return Number(Number(decimalText).toFixed(6));
+}
+
+export function parseTimezone(text: string): string {
+  const timezone = findTimezone(text.replace(/ /g, '_'));
+  if (timezone === null) throw new CellError('is an unknown time zone; use an IANA name such as America/New_York');
+  return timezone;
+}
+
+export function parsePhone(text: string): string {
+  const phoneNumber = parsePhoneNumberFromString(normalizeIdentifier(text), { defaultCountry: 'US', extract: false });
+  if (phoneNumber?.countryCallingCode !== '1' || !phoneNumber.isValid() || phoneNumber.ext !== undefined) {
+    throw new CellError('is not a US or Canadian phone number with an area code and no extension');
+  }
+  return phoneNumber.number;
+}
+
+/** At most two decimals are accepted, so a comma or point is never a thousands separator. */
+export function parseFee(text: string): string {
+  const [, units, decimals = ''] = /^\$? ?(\d{1,3}|(?=[.,]))(?:[.,](\d{1,2}))? ?\$?$/.exec(text) ?? [];
+  if (units === undefined) throw new CellError('is not an amount from 0 to 999.99 with at most two decimals');
+  return `${Number(units)}.${decimals.padEnd(2, '0')}`;
+}
+
+export function parseDayCount(text: string): number {
+  const digits = /^(\d+)(?:[.,]00?| days?)?$/.exec(text)?.[1];
+  if (digits === undefined || Number(digits) > MAX_DAY_COUNT) {
+    throw new CellError(`is not a whole number of days from 0 to ${MAX_DAY_COUNT}`);
+  }
+  return Number(digits);
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { CellError } from './faults.ts';
+
+const MAX_CLOSED_DATES = 100;
+const YEAR_FIRST_PATTERN = /^(20\d\d)[-/.](\d{1,2})[-/.](\d{1,2})$/;
+const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](20\d\d)$/;
+
+const isoDateSchema = z.iso.date();
+
+/** A spreadsheet rewrites a lone date in its locale's order, which only a day above 12 reveals. */
+function convertToYearFirst(text: string): string {
+  const [, firstPart, secondPart, year] = YEAR_LAST_PATTERN.exec(text) ?? [];
+  if (year === undefined) return text;
+  const month = Math.min(Number(firstPart), Number(secondPart));
+  const day = Math.max(Number(firstPart), Number(secondPart));
+  if (day <= 12 && day !== month) {
+    throw new CellError(`has a date "${text}" that could be month-first or day-first; write it as YYYY-MM-DD`);
+  }
+  return `${year}-${month}-${day}`;
+}
+
+function parseDate(text: string): string {
+  const [, year = '', month = '', day = ''] = YEAR_FIRST_PATTERN.exec(convertToYearFirst(text)) ?? [];
+  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  if (!isoDateSchema.safeParse(date).success) {
+    throw new CellError('has an invalid date; write the dates like "2027-12-25; 2028-01-01"');
+  }
+  return date;
+}
+
+/** Returns distinct YYYY-MM-DD dates in ascending order. */
+export function parseClosedDates(text: string): string[] {
+  const dateTexts = text.split(/[;,| ]+/).filter((dateText) => dateText !== '');
+  if (dateTexts.length > MAX_CLOSED_DATES) throw new CellError(`has more than ${MAX_CLOSED_DATES} dates`);
+  return [...new Set(dateTexts.map(parseDate))].sort();
+}
