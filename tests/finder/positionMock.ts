@@ -1,0 +1,37 @@
+import * as ExpoLocation from 'expo-location';
+
+import type { Coordinates } from '@/lib/coordinates';
+
+type PositionScenario = {
+  /** `grantable` is undetermined until the app asks, and then granted. */
+  permission: 'granted' | 'grantable' | 'denied' | 'blocked';
+  areServicesEnabled?: boolean;
+  /** When absent, the request never settles. */
+  currentPosition?: Coordinates | Promise<Coordinates>;
+  lastKnownPosition?: Coordinates;
+};
+
+function buildPosition({ lat, lon }: Coordinates) {
+  return { coords: { latitude: lat, longitude: lon } } as ExpoLocation.LocationObject;
+}
+
+/** Requires `jest.mock('expo-location')`. */
+export function mockPosition(scenario: PositionScenario) {
+  const { permission, areServicesEnabled = true, currentPosition, lastKnownPosition } = scenario;
+  const buildPermission = (granted: boolean) =>
+    ({ granted, canAskAgain: permission !== 'blocked' }) as ExpoLocation.LocationPermissionResponse;
+  const mockedLocation = jest.mocked(ExpoLocation);
+
+  mockedLocation.getForegroundPermissionsAsync.mockResolvedValue(buildPermission(permission === 'granted'));
+  mockedLocation.requestForegroundPermissionsAsync
+    .mockClear()
+    .mockResolvedValue(buildPermission(permission === 'granted' || permission === 'grantable'));
+  mockedLocation.hasServicesEnabledAsync.mockResolvedValue(areServicesEnabled);
+  mockedLocation.getLastKnownPositionAsync.mockResolvedValue(
+    lastKnownPosition ? buildPosition(lastKnownPosition) : null,
+  );
+  mockedLocation.getCurrentPositionAsync.mockImplementation(async () => {
+    if (!areServicesEnabled) throw new Error('Location request failed due to unsatisfied device settings');
+    return buildPosition(await (currentPosition ?? new Promise<never>(jest.fn())));
+  });
+}
