@@ -1,0 +1,66 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+import { serializeError, type Logger } from '../logger.ts';
+import { OperatorError } from '../operatorError.ts';
+
+/** `$client` is the connection pool; `$client.end()` closes it. */
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+/** A `Database` or a `Transaction`. */
+export type Executor = NodePgDatabase;
+
+interface DatabaseOptions {
+  url: string;
+  logger: Logger;
+  poolSize: number;
+}
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function createConnectionError(url: string, cause: unknown): OperatorError {
+  const { message, code } = serializeError(cause);
+  return new OperatorError(
+    `Cannot connect to PostgreSQL at ${new URL(url).host} (${message || code}). ` +
+      'Start it, or set DATABASE_URL to its address: postgres://user:password@host:5432/holdpoint',
+  );
+}
+
+/** Opens a connection pool. Throws an `OperatorError` if the database at `url` does not answer. */
+export async function connectDatabase({ url, logger, poolSize }: DatabaseOptions): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // A terminated connection emits 'error' on its client and, if idle, on the pool. Unhandled, either ends the process.
+  pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'Database connection lost')));
+  pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
+
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await pool.end();
+    throw createConnectionError(url, error);
+  }
+  return drizzle(pool);
+}
+
+/**
+ * Commits if `callback` resolves and rolls back if it rejects. The client is checked out here because drizzle 0.45
+ * never releases it when BEGIN fails, so terminated connections would exhaust the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client).transaction(callback);
+  } finally {
+    client.release();
+  }
+}
+
+/** For statements that always return a row, such as INSERT … RETURNING. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected the query to return a row, but it returned none');
+  return row;
+}
