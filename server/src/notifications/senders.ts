@@ -49,6 +49,9 @@ export interface Senders {
 /** Default limit on one `send` call. It must stay well below the age at which a job's lock counts as stale. */
 export const SEND_TIMEOUT_MS = 15_000;
 
+/** Limit on simultaneous `send` calls, per channel and process. */
+export const SEND_CONCURRENCY = 10;
+
 export class PermanentDeliveryError extends Error {
   override name = 'PermanentDeliveryError';
 }
@@ -56,4 +59,11 @@ export class PermanentDeliveryError extends Error {
 /** APNs or FCM reported that the device token will never be valid again. */
 export class DeadPushTokenError extends PermanentDeliveryError {
   override name = 'DeadPushTokenError';
+}
+
+/** A user's preference can outlive its gateway's configuration. */
+export function requireSender<Name extends Channel>(senders: Senders, channel: Name): NonNullable<Senders[Name]> {
+  const sender = senders[channel];
+  if (!sender) throw new PermanentDeliveryError(`No gateway is configured for channel "${channel}"`);
+  return sender;
 }

@@ -1,0 +1,58 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+
+import type { Executor } from '../db/client.ts';
+import { notificationPrefs, sessions } from '../db/tables.ts';
+import { addJobs, type Job, type PackageJobPayload } from './jobs.ts';
+import type { ReminderKind } from './table.ts';
+
+/** 25 attempts span 4 days. */
+const STATUS_OPTIONS = { maxAttempts: 25, priority: 0 };
+/** 10 attempts span 3.6 hours, so a retry does not reach into the night. Status notifications run first. */
+const REMINDER_OPTIONS = { maxAttempts: 10, priority: 1 };
+
+/** Adds one job per enabled channel. Push gets one per device, so that retrying one device does not repeat another. */
+async function enqueueForEnabledChannels(
+  executor: Executor,
+  userId: string,
+  payload: PackageJobPayload,
+  options: Pick<Job, 'maxAttempts' | 'priority'>,
+): Promise<void> {
+  const rows = await executor
+    .select({ prefs: notificationPrefs, sessionId: sessions.id })
+    .from(notificationPrefs)
+    .leftJoin(sessions, and(eq(sessions.userId, notificationPrefs.userId), isNotNull(sessions.pushToken)))
+    .where(eq(notificationPrefs.userId, userId));
+  const prefs = rows[0]?.prefs;
+  if (!prefs) return;
+
+  const key = getDeduplicationKey(payload);
+  const common = { owner: userId, ...options };
+  const jobs: Job[] = [];
+  if (prefs.email) jobs.push({ task: 'package_email', payload, key: `${key}/email`, ...common });
+  if (prefs.sms) jobs.push({ task: 'package_sms', payload, key: `${key}/sms`, ...common });
+  for (const { sessionId } of rows) {
+    if (prefs.push && sessionId) {
+      jobs.push({ task: 'package_push', payload: { ...payload, sessionId }, key: `${key}/${sessionId}`, ...common });
+    }
+  }
+  await addJobs(executor, jobs);
+}
+
+export function getDeduplicationKey({ statusEventId, reminderKind }: PackageJobPayload): string {
+  return reminderKind ? `${statusEventId}.${reminderKind}` : statusEventId;
+}
+
+/** Call it in the transaction that inserts the status event, so that both commit or neither does. */
+export async function enqueueStatusNotifications(
+  executor: Executor,
+  { userId, statusEventId }: { userId: string; statusEventId: string },
+): Promise<void> {
+  await enqueueForEnabledChannels(executor, userId, { statusEventId }, STATUS_OPTIONS);
+}
+
+export async function enqueueReminderNotifications(
+  executor: Executor,
+  { userId, ...payload }: { userId: string; statusEventId: string; reminderKind: ReminderKind },
+): Promise<void> {
+  await enqueueForEnabledChannels(executor, userId, payload, REMINDER_OPTIONS);
+}

@@ -1,0 +1,33 @@
+import { PermanentDeliveryError } from '../senders.ts';
+
+/**
+ * Statuses that reject the message itself. Others, 401 and 404 included, point to an outage or to the operator's
+ * configuration, and the same message can succeed once that is repaired.
+ */
+const PERMANENT_STATUSES = new Set([400, 410, 413, 422]);
+
+interface GatewayRequest {
+  url: string;
+  /** Sent as a Bearer token. */
+  token?: string;
+  headers?: Record<string, string>;
+  body: unknown;
+  timeoutMs: number;
+}
+
+/** Returns the response body. Errors leave it out, because a gateway may echo a verification code. */
+export async function postJson({ url, token, headers, body, timeoutMs }: GatewayRequest): Promise<string> {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...(token ? { Authorization: `Bearer ${token}` } : {}), ...headers },
+    body: JSON.stringify(body),
+    // Following a 301 or 302 would turn the POST into a GET, whose 200 would pass for a delivery.
+    redirect: 'manual',
+    signal: AbortSignal.timeout(timeoutMs),
+  });
+  const responseBody = await response.text();
+  if (response.ok) return responseBody;
+
+  const message = `Gateway ${new URL(url).host} responded with status ${response.status}`;
+  throw PERMANENT_STATUSES.has(response.status) ? new PermanentDeliveryError(message) : new Error(message);
+}

@@ -1,0 +1,106 @@
+import { and, eq, gt, notExists, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import type { Database } from '../db/client.ts';
+import { notificationPrefs, packages, statusEvents, users, type PackageRow, type UserRow } from '../db/tables.ts';
+import type { Currency } from '../locations/schemas.ts';
+import { locations } from '../locations/table.ts';
+import { getLocalDate } from '../locations/timezones.ts';
+import { calculateFees } from '../packages/fees.ts';
+import type { PackageStatus } from '../packages/status.ts';
+import { getDeduplicationKey } from './enqueuePackageNotifications.ts';
+import type { PackageJobPayload } from './jobs.ts';
+import type { NotificationKind, PackageNotification } from './messages/packageNotification.ts';
+import { getDeadlineDate, type ReminderTerms } from './reminderSchedule.ts';
+import type { Channel } from './senders.ts';
+import type { ReminderKind } from './table.ts';
+
+interface PackageDelivery {
+  user: Pick<UserRow, 'email' | 'phone'>;
+  prefs: Record<Channel, boolean>;
+  notification: PackageNotification;
+  identifiers: { packageId: string; deduplicationKey: string };
+}
+
+/** Returns null for a package that has never arrived. */
+function getTerms(packageRow: PackageRow): (ReminderTerms & { currency: Currency; feeDue: string }) | null {
+  const { timezone, arrivedAt, currency, dailyStorageFee, freeStorageEndDate, holdEndDate } = packageRow;
+  const { feeDue } = calculateFees(packageRow, new Date());
+  if (!timezone || !arrivedAt || !currency || !dailyStorageFee || !freeStorageEndDate || !holdEndDate || !feeDue) {
+    return null;
+  }
+  return { timezone, arrivedAt, currency, dailyStorageFee, freeStorageEndDate, holdEndDate, feeDue };
+}
+
+/** Returns null when there is nothing to send. A reminder lapses with its deadline and with any later event. */
+function getNotificationKind(
+  event: { status: PackageStatus; isLatest: boolean },
+  reminderKind: ReminderKind | undefined,
+  terms: ReminderTerms,
+): NotificationKind | null {
+  if (reminderKind) {
+    const isDeadlineAhead = getLocalDate(new Date(), terms.timezone) <= getDeadlineDate(reminderKind, terms);
+    return event.isLatest && isDeadlineAhead ? reminderKind : null;
+  }
+  if (event.status === 'expected') return null;
+  return event.status === 'arrived' && !event.isLatest ? 'past_arrival' : event.status;
+}
+
+/** The loader returns null when the account is deleted or the notification no longer applies. */
+export function createDeliveryLoader(
+  database: Database,
+): (payload: PackageJobPayload) => Promise<PackageDelivery | null> {
+  const laterEvents = alias(statusEvents, 'later_events');
+  const laterEventQuery = database
+    .select({ id: laterEvents.id })
+    .from(laterEvents)
+    .where(and(eq(laterEvents.packageId, statusEvents.packageId), gt(laterEvents.at, statusEvents.at)));
+  const { name, street, city, region, postalCode, phone, lat, lon } = locations;
+  const query = database
+    .select({
+      event: {
+        status: statusEvents.status,
+        note: statusEvents.note,
+        isLatest: notExists(laterEventQuery).mapWith(Boolean),
+      },
+      packageRow: packages,
+      location: { name, street, city, region, postalCode, phone, lat, lon },
+      user: { email: users.email, phone: users.phone },
+      prefs: notificationPrefs,
+    })
+    .from(statusEvents)
+    .innerJoin(packages, eq(packages.id, statusEvents.packageId))
+    .innerJoin(locations, eq(locations.id, packages.locationId))
+    .innerJoin(users, eq(users.id, packages.userId))
+    .innerJoin(notificationPrefs, eq(notificationPrefs.userId, users.id))
+    .where(eq(statusEvents.id, sql.placeholder('statusEventId')))
+    .prepare('notification_delivery');
+
+  return async function loadDelivery(payload: PackageJobPayload): Promise<PackageDelivery | null> {
+    const [row] = await query.execute({ statusEventId: payload.statusEventId });
+    if (!row) return null;
+    const { event, packageRow, location, user, prefs } = row;
+    const terms = getTerms(packageRow);
+    const kind = terms && getNotificationKind(event, payload.reminderKind, terms);
+    if (!kind) return null;
+
+    const { id: packageId, carrier, trackingNumber, nickname } = packageRow;
+    const pickupCode = event.status === 'arrived' && event.isLatest ? packageRow.pickupCode : null;
+    return {
+      user,
+      prefs,
+      notification: {
+        kind,
+        packageId,
+        carrier,
+        trackingNumber,
+        nickname,
+        location,
+        note: event.note,
+        pickupCode,
+        ...terms,
+      },
+      identifiers: { packageId, deduplicationKey: getDeduplicationKey(payload) },
+    };
+  };
+}
