@@ -24,14 +24,17 @@ export function getNextDaytimeInstant(instant: Date, timezone: string): Date {
   return getInstant(addDays(localDate, 1), DAYTIME_START, timezone);
 }
 
+export function hasPaidStoragePeriod(terms: Omit<ReminderTerms, 'timezone' | 'arrivedAt'>): boolean {
+  return Number(terms.dailyStorageFee) > 0 && terms.freeStorageEndDate < terms.holdEndDate;
+}
+
 export function getDeadlineDate(kind: ReminderKind, terms: ReminderTerms): string {
   return kind === 'free_storage_ending' ? terms.freeStorageEndDate : terms.holdEndDate;
 }
 
 /** No reminder falls on the day of arrival, whose own notification names both deadlines. */
 export function planReminders(terms: ReminderTerms): { kind: ReminderKind; dueAt: Date }[] {
-  const chargesStorage = Number(terms.dailyStorageFee) > 0 && terms.freeStorageEndDate < terms.holdEndDate;
-  const kinds: ReminderKind[] = chargesStorage ? ['free_storage_ending', 'hold_ending'] : ['hold_ending'];
+  const kinds: ReminderKind[] = hasPaidStoragePeriod(terms) ? ['free_storage_ending', 'hold_ending'] : ['hold_ending'];
   const earliestDate = addDays(getLocalDate(terms.arrivedAt, terms.timezone), 1);
 
   return kinds

@@ -49,7 +49,7 @@ function buildNotification(message: PushMessage, bundleId: string): Record<strin
   return {
     ...common,
     // A tap while the app is in the background exposes only `data`, so the text is repeated there.
-    data: { title, message: body, body: { packageId }, tag: deduplicationKey, channelId: ANDROID_CHANNEL_ID },
+    data: { title, message: body, body: { packageId }, tag: deduplicationKey },
     android: { priority: 'high', notification: { channel_id: ANDROID_CHANNEL_ID, tag: deduplicationKey } },
   };
 }

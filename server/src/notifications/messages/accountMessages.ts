@@ -77,9 +77,7 @@ export function composeEmailChangeNotice(newEmail: string): RenderedEmail {
   return renderEmail({
     subject: 'Your Holdpoint email address was changed',
     heading: 'Your email was changed',
-    summary:
-      'Your Holdpoint account now uses another email address. Sign-in codes and package alerts no longer come here.',
-    sections: [[{ label: 'New address', value: newEmail }]],
+    summary: `Your Holdpoint account now uses ${newEmail}. Sign-in codes and package alerts no longer come here.`,
     footer: 'If you didn’t make this change, someone else knows your password. Reply to this email right away.',
   });
 }

@@ -1,5 +1,6 @@
 import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
 
+import { hasPaidStoragePeriod } from '../reminderSchedule.ts';
 import { renderEmail, type EmailContent, type EmailRow, type RenderedEmail } from './emailContent.ts';
 import { formatDateWithWeekday, formatMoney } from './formatting.ts';
 import type { PackageNotification } from './packageNotification.ts';
@@ -13,7 +14,7 @@ function listTermRows(notification: PackageNotification): EmailRow[] {
   ];
   return [
     { label: 'Pickup fee', value: formatMoney(feeDue, currency), isMoney: true },
-    ...(Number(dailyStorageFee) > 0 ? storageRows : []),
+    ...(hasPaidStoragePeriod(notification) ? storageRows : []),
     { label: 'Pick up by', value: formatDateWithWeekday(holdEndDate) },
   ];
 }
