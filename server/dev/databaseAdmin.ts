@@ -1,7 +1,6 @@
 import pg from 'pg';
 
-import { connectDatabase } from '../src/db/client.ts';
-import { createLogger } from '../src/logger.ts';
+import { withDatabase } from '../src/db/client.ts';
 
 const MAINTENANCE_DATABASE = 'postgres';
 
@@ -17,17 +16,9 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 async function runMaintenanceQuery<Row extends pg.QueryResultRow>(databaseUrl: string, query: string): Promise<Row[]> {
-  const database = await connectDatabase({
-    url: replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE),
-    logger: createLogger('warn'),
-    poolSize: 1,
-  });
-  try {
-    const result = await database.$client.query<Row>(query);
-    return result.rows;
-  } finally {
-    await database.$client.end();
-  }
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE);
+  const result = await withDatabase(maintenanceUrl, (database) => database.$client.query<Row>(query));
+  return result.rows;
 }
 
 export async function listDatabaseNames(databaseUrl: string): Promise<string[]> {
@@ -44,4 +35,9 @@ export async function createDatabase(databaseUrl: string, templateName: string =
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await runMaintenanceQuery(databaseUrl, `drop database if exists ${name} with (force)`);
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const databaseNames = await listDatabaseNames(databaseUrl);
+  if (!databaseNames.includes(getDatabaseName(databaseUrl))) await createDatabase(databaseUrl);
 }

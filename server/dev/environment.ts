@@ -1,14 +1,16 @@
 import { loadEnvFile } from 'node:process';
 import { fileURLToPath } from 'node:url';
 
-import { readDatabaseUrl } from '../src/config.ts';
+import { z } from 'zod';
 
-/** Sets the variables of .env.example that the environment does not define. */
-export function loadDefaultEnvironment(): void {
+import { parseEnvironment, portSchema, readDatabaseUrl } from '../src/config.ts';
+
+/** Returns DATABASE_URL from the environment, or else from .env.example. */
+export function getDevDatabaseUrl(): string {
   loadEnvFile(fileURLToPath(new URL('../.env.example', import.meta.url)));
+  return readDatabaseUrl(process.env);
 }
 
-export function getDevDatabaseUrl(): string {
-  loadDefaultEnvironment();
-  return readDatabaseUrl(process.env);
+export function getDevPort(): number {
+  return parseEnvironment(z.object({ PORT: portSchema }), process.env).PORT;
 }

@@ -2,10 +2,9 @@ import type { TestProject } from 'vitest/node';
 
 import { createDatabase, dropDatabase, listDatabaseNames, replaceDatabaseName } from '../dev/databaseAdmin.ts';
 import { getDevDatabaseUrl } from '../dev/environment.ts';
-import { connectDatabase } from '../src/db/client.ts';
+import { withDatabase } from '../src/db/client.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { exitWithError } from '../src/lifecycle.ts';
-import { createLogger } from '../src/logger.ts';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -27,10 +26,7 @@ export default async function setUpTemplateDatabase(project: TestProject) {
   const templateName = `holdpoint_test_${Date.now()}_${process.pid}`;
   const templateUrl = replaceDatabaseName(getDevDatabaseUrl(), templateName);
   await createDatabase(templateUrl).catch(exitWithError);
-
-  const database = await connectDatabase({ url: templateUrl, logger: createLogger('silent'), poolSize: 2 });
-  await migrateDatabase(database);
-  await database.$client.end();
+  await withDatabase(templateUrl, migrateDatabase);
   project.provide('templateDatabaseUrl', templateUrl);
 
   return async function dropTestDatabases() {

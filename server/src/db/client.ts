@@ -1,7 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-import { serializeError, type Logger } from '../logger.ts';
+import { createLogger, serializeError, type Logger } from '../logger.ts';
 import { OperatorError } from '../operatorError.ts';
 
 /** `$client` is the connection pool; `$client.end()` closes it. */
@@ -42,6 +43,19 @@ export async function connectDatabase({ url, logger, poolSize }: DatabaseOptions
   return drizzle(pool);
 }
 
+/** For commands: runs `callback` on a small pool and closes it afterwards. */
+export async function withDatabase<Result>(
+  url: string,
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await connectDatabase({ url, logger: createLogger('warn', process.stderr), poolSize: 2 });
+  try {
+    return await callback(database);
+  } finally {
+    await database.$client.end();
+  }
+}
+
 /**
  * Commits if `callback` resolves and rolls back if it rejects. The client is checked out here because drizzle 0.45
  * never releases it when BEGIN fails, so terminated connections would exhaust the pool.
@@ -56,6 +70,11 @@ export async function runTransaction<Result>(
   } finally {
     client.release();
   }
+}
+
+/** Waits until no other transaction holds the lock on `key`, then holds it until `transaction` ends. */
+export async function acquireAdvisoryLock(transaction: Transaction, key: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
 /** For statements that always return a row, such as INSERT … RETURNING. */

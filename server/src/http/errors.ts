@@ -60,3 +60,15 @@ export class ApiError extends Error {
 export function createFieldError(field: string, message: string, code: ErrorCode = 'validation_failed'): ApiError {
   return new ApiError(code, message, { fieldErrors: { [field]: message } });
 }
+
+export function createRateLimitError(retryAfterMs: number): ApiError {
+  const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const formatter = new Intl.RelativeTimeFormat('en');
+  const delay = minutes < 60 ? formatter.format(minutes, 'minute') : formatter.format(Math.ceil(minutes / 60), 'hour');
+  return new ApiError('rate_limited', `Too many attempts. Try again ${delay}.`, { retryAfterSeconds });
+}
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError('unauthorized', 'Sign in to continue.');
+}

@@ -1,0 +1,34 @@
+import { createSessionMiddleware } from '../auth/sessions.ts';
+import type { Dependencies } from '../dependencies.ts';
+import { createRouter, type Router } from '../http/router.ts';
+import { createPackageRoute, deletePackageRoute, listPackagesRoute, updatePackageRoute } from './contract.ts';
+import { prepareListPackages } from './listPackages.ts';
+import { createPackage, deletePackage, updatePackage } from './service.ts';
+
+export function createPackageRoutes(dependencies: Dependencies): Router {
+  const { database } = dependencies;
+  const listPackages = prepareListPackages(dependencies);
+  const requireSession = createSessionMiddleware(database);
+  const router = createRouter();
+
+  router.openapi({ ...listPackagesRoute, middleware: requireSession }, async (context) => {
+    return context.json(await listPackages(context.get('session').userId), 200);
+  });
+
+  router.openapi({ ...createPackageRoute, middleware: requireSession }, async (context) => {
+    return context.json(await createPackage(database, context.get('session').userId, context.req.valid('json')), 201);
+  });
+
+  router.openapi({ ...updatePackageRoute, middleware: requireSession }, async (context) => {
+    const { userId } = context.get('session');
+    const { id } = context.req.valid('param');
+    return context.json(await updatePackage(database, userId, id, context.req.valid('json')), 200);
+  });
+
+  router.openapi({ ...deletePackageRoute, middleware: requireSession }, async (context) => {
+    await deletePackage(database, context.get('session').userId, context.req.valid('param').id);
+    return context.body(null, 204);
+  });
+
+  return router;
+}

@@ -1,0 +1,84 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { getFirstRow, type Transaction } from '../db/client.ts';
+import { packages, users, type PackageRow } from '../db/tables.ts';
+import { ApiError, createFieldError } from '../http/errors.ts';
+import { locations, type LocationRow } from '../locations/table.ts';
+import { isTransitionAllowed } from '../packages/status.ts';
+import { detectCarrier } from '../tracking/carrier.ts';
+import { listScanCandidates } from '../tracking/trackingNumber.ts';
+import type { StaffEvent } from './schemas.ts';
+
+export async function getEventLocation(transaction: Transaction, { locationId }: StaffEvent): Promise<LocationRow> {
+  const [location] = await transaction.select().from(locations).where(eq(locations.id, locationId));
+  if (!location) throw createFieldError('locationId', `No location has the ID ${locationId}.`);
+  return location;
+}
+
+function createUnknownCustomerError({ customerId }: StaffEvent): ApiError {
+  return new ApiError('unknown_customer', `No account has the customer ID ${customerId}.`);
+}
+
+/** A deactivated location still receives the packages that shoppers had already sent to it. */
+function assertLocationAcceptsArrival(location: LocationRow, row: PackageRow | undefined): void {
+  const isExpectedHere = row?.status === 'expected' && row.locationId === location.id;
+  if (!location.active && !isExpectedHere) {
+    throw createFieldError('locationId', `Location ${location.id} is deactivated and takes no new packages.`);
+  }
+}
+
+function assertEventApplies(row: PackageRow, event: StaffEvent): void {
+  if (!isTransitionAllowed(row.status, event.status)) {
+    throw new ApiError(
+      'invalid_transition',
+      `The package's status cannot change from ${row.status} to ${event.status}.`,
+    );
+  }
+  if (event.status !== 'arrived' && row.locationId !== event.locationId) {
+    throw new ApiError('forbidden_location', `The package is not held at location ${event.locationId}.`);
+  }
+}
+
+async function insertUnsavedPackage(transaction: Transaction, userId: string, event: StaffEvent): Promise<PackageRow> {
+  const { customerId, locationId } = event;
+  const [trackingNumber] = listScanCandidates(event.trackingNumber);
+  const values = { userId, customerId, locationId, trackingNumber, carrier: detectCarrier(event.trackingNumber) };
+  return getFirstRow(await transaction.insert(packages).values(values).returning());
+}
+
+/**
+ * Returns the package that `event` may change, creating it for an arrival that the shopper never saved. The user and
+ * the package stay locked until `transaction` ends, so concurrent events are checked one after another.
+ */
+export async function lockEventPackage(
+  transaction: Transaction,
+  event: StaffEvent,
+  location: LocationRow,
+): Promise<PackageRow> {
+  const { customerId, trackingNumber } = event;
+  const [user] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.customerId, customerId))
+    .for('no key update');
+  const [row] = await transaction
+    .select()
+    .from(packages)
+    .where(
+      and(eq(packages.customerId, customerId), inArray(packages.trackingNumber, listScanCandidates(trackingNumber))),
+    )
+    .orderBy(packages.createdAt)
+    .for('update');
+
+  if (event.status === 'arrived') {
+    if (!user) throw createUnknownCustomerError(event);
+    assertLocationAcceptsArrival(location, row);
+    if (!row) return insertUnsavedPackage(transaction, user.id, event);
+  }
+  if (!row) {
+    if (!user) throw createUnknownCustomerError(event);
+    throw new ApiError('unknown_package', `Customer ${customerId} has no package ${trackingNumber}.`);
+  }
+  assertEventApplies(row, event);
+  return row;
+}
