@@ -11,7 +11,11 @@ const databaseEnvironmentSchema = z.object({
 
 export const portSchema = z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000);
 
-const gatewayUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional();
+const gatewayUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https URL', abort: true })
+  // `fetch` rejects such a URL with an error that quotes it.
+  .refine((url) => !new URL(url).username && !new URL(url).password, 'must not contain a user or password')
+  .optional();
 
 const configSchema = databaseEnvironmentSchema.extend({
   DATABASE_POOL_SIZE: z.coerce.number('must be an integer of at least 2').int().min(2).default(10),
@@ -21,7 +25,7 @@ const configSchema = databaseEnvironmentSchema.extend({
   TRUSTED_PROXY_COUNT: z.coerce.number('must be the number of proxies in front of the server').int().min(0).default(0),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug').default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' }),
-  EMAIL_FROM: z.string('must be an address such as Holdpoint <no-reply@example.com>').includes('@'),
+  EMAIL_FROM: z.string('must be an address such as Holdpoint <help@example.com>').includes('@'),
   PUSH_GATEWAY_URL: gatewayUrlSchema,
   PUSH_GATEWAY_TOKEN: z.string().optional(),
   IOS_BUNDLE_ID: z.string().default('com.holdpoint.app'),
