@@ -1,16 +1,27 @@
 // The only module that reads time zone data. It uses moment-timezone's copy because Node's own can be a year old.
+import { isDeepStrictEqual } from 'node:util';
+
 import moment from 'moment-timezone';
 
 import { MINUTE_MS } from '../time.ts';
 import type { Country, TimezoneOffset } from './schemas.ts';
 
-/** Returns the IANA spelling of `name`, which may be in any case, or null for an unknown time zone. */
-export function findTimezone(name: string): string | null {
-  return moment.tz.zone(name)?.name ?? null;
-}
+export const COUNTRY_TIMEZONES: Record<Country, string[]> = {
+  US: moment.tz.zonesForCountry('US'),
+  CA: moment.tz.zonesForCountry('CA'),
+};
 
-export function listCountryTimezones(country: Country): string[] {
-  return moment.tz.zonesForCountry(country);
+const SUPPORTED_TIMEZONES = Object.values(COUNTRY_TIMEZONES).flat();
+
+/**
+ * Returns the US or Canadian time zone that `name` denotes, in any case or by an alias such as US/Eastern, or null.
+ * Abbreviations are not accepted: the IANA zone EST has no daylight saving time, which is rarely what is meant.
+ */
+export function findTimezone(name: string): string | null {
+  const zone = name.includes('/') ? moment.tz.zone(name) : null;
+  if (zone === null) return null;
+  if (SUPPORTED_TIMEZONES.includes(zone.name)) return zone.name;
+  return SUPPORTED_TIMEZONES.find((timezone) => isDeepStrictEqual(getZone(timezone).untils, zone.untils)) ?? null;
 }
 
 /** Returns the YYYY-MM-DD date of `instant` in `timezone`. */

@@ -67,7 +67,8 @@ export function parseCoordinate(text: string): number {
 
 export function parseTimezone(text: string): string {
   const timezone = findTimezone(text.replace(/ /g, '_'));
-  if (timezone === null) throw new CellError('is an unknown time zone; use an IANA name such as America/New_York');
+  if (timezone === null)
+    throw new CellError('is an unknown time zone; use a US or Canadian IANA name such as America/New_York');
   return timezone;
 }
 

@@ -1,6 +1,6 @@
 import type { Country } from '../schemas.ts';
 import type { LocationRow } from '../table.ts';
-import { listCountryTimezones } from '../timezones.ts';
+import { COUNTRY_TIMEZONES } from '../timezones.ts';
 import type { Field } from './columns.ts';
 import { REGIONS } from './regions.ts';
 
@@ -45,7 +45,7 @@ function checkRegion({ region: regionCode, country, postalCode }: ParsedFields):
 
 /** Neighbouring zones are not interchangeable: Vancouver and Los Angeles differ in winter. */
 function checkTimezone({ timezone, country }: ParsedFields): FieldFault | null {
-  if (timezone === undefined || country === undefined || listCountryTimezones(country).includes(timezone)) return null;
+  if (timezone === undefined || country === undefined || COUNTRY_TIMEZONES[country].includes(timezone)) return null;
   const example = country === 'US' ? 'America/New_York' : 'America/Toronto';
   return { field: 'timezone', message: `${timezone} is not a time zone of country ${country}, such as ${example}` };
 }
