@@ -1,0 +1,76 @@
+import { type ApiResult, describeFailure } from '@/apis/failure';
+import type { AuthSession } from '@/apis/generated';
+import { deleteUser } from '@/apis/users';
+import { logFailure } from '@/services/errorLog';
+
+import { closePackages, openPackages } from './packages';
+import { updateSession, useSessionStore } from './session';
+import { persistedProfile, readToken, removeToken, writeToken } from './storage/sessionStorage';
+import { closeSyncQueue, discardSyncQueue, openSyncQueue } from './syncQueue';
+import { showToast } from './toast';
+import { queueTokenRevocation } from './tokenRevocation';
+
+// Invariant: the package and queue stores hold a user's data before that user's token is set, and are emptied
+// when it is cleared. No request pairs one user's token with another's data.
+
+async function openAccount({ token, user }: AuthSession): Promise<void> {
+  await Promise.all([openPackages(user.id), openSyncQueue(user.id)]);
+  await updateSession({ status: 'ready', token, user, isGuest: false });
+}
+
+async function closeAccount(): Promise<void> {
+  closeSyncQueue();
+  await Promise.all([
+    updateSession({ token: null, user: null }),
+    closePackages(),
+    removeToken().catch(logFailure('Removing the token')),
+  ]);
+}
+
+export async function restoreSession(): Promise<void> {
+  const profile = await persistedProfile.read();
+  let token: string | null;
+  try {
+    token = await readToken();
+  } catch {
+    useSessionStore.setState({ status: profile?.user ? 'unreadable' : 'ready', isGuest: profile?.isGuest ?? false });
+    return;
+  }
+
+  if (token && profile?.user) return openAccount({ token, user: profile.user });
+
+  // The iOS keychain survives a reinstall, which leaves a token without a profile.
+  if (token) {
+    await queueTokenRevocation(token);
+    await closeAccount();
+  }
+  useSessionStore.setState({ status: 'ready', isGuest: profile?.isGuest ?? false });
+}
+
+export async function startSession(session: AuthSession): Promise<void> {
+  await signOut();
+  await writeToken(session.token).catch(logFailure('Storing the token'));
+  await openAccount(session);
+}
+
+/** Works offline. It discards unsynced packages, so the caller warns first. */
+export async function signOut(): Promise<void> {
+  const { token } = useSessionStore.getState();
+  if (!token) return;
+
+  await queueTokenRevocation(token);
+  await discardSyncQueue();
+  await closeAccount();
+}
+
+/** Handles a 401. The sync queue stays in storage for this user's next sign-in. */
+export async function expireSession(): Promise<void> {
+  showToast(describeFailure({ kind: 'sessionEnded' }), 'info');
+  await closeAccount();
+}
+
+export async function deleteAccount(): Promise<ApiResult<void>> {
+  const result = await deleteUser();
+  if (result.ok) await signOut();
+  return result;
+}

@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+
+import type { Directory } from '@/apis/generated';
+import { fetchDirectory } from '@/apis/locations';
+import { logFailure } from '@/services/errorLog';
+
+import { readDirectoryCache, writeDirectoryCache } from './storage/directoryCache';
+
+type DirectoryState = {
+  /** Null until the cache or the server has answered. Its identity changes only with its content. */
+  directory: Directory | null;
+  etag: string | null;
+  /** When the server last confirmed `directory`. */
+  updatedAt: string | null;
+  hasRefreshFailed: boolean;
+};
+
+export const useDirectoryStore = create<DirectoryState>(() => ({
+  directory: null,
+  etag: null,
+  updatedAt: null,
+  hasRefreshFailed: false,
+}));
+
+let latestRequest: Promise<unknown> | null = null;
+
+/** Revalidates the directory. Of overlapping calls, only the latest applies its response. */
+export async function refreshDirectory(): Promise<void> {
+  const { directory, etag } = useDirectoryStore.getState();
+  if (!directory) useDirectoryStore.setState({ hasRefreshFailed: false });
+
+  const request = fetchDirectory(etag);
+  latestRequest = request;
+  const result = await request;
+  if (request !== latestRequest) return;
+
+  if (!result.ok) {
+    useDirectoryStore.setState({ hasRefreshFailed: true });
+    return;
+  }
+  const updatedAt = new Date().toISOString();
+  useDirectoryStore.setState({ ...result.data, updatedAt, hasRefreshFailed: false });
+  await writeDirectoryCache(result.data, updatedAt).catch(logFailure('Caching the directory'));
+}
+
+/** Shows the cached directory, then revalidates it. */
+export async function loadDirectory(): Promise<void> {
+  const cache = await readDirectoryCache();
+  if (cache && !useDirectoryStore.getState().directory) useDirectoryStore.setState(cache);
+  await refreshDirectory();
+}
