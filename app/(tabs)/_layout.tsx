@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/shell/TabBar';
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="map" />
+      <Tabs.Screen name="packages" />
+      <Tabs.Screen name="profile" />
+    </Tabs>
+  );
+}
