@@ -7,6 +7,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/server/(node_modules|dist)/', '<rootDir>/scripts/'],
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
