@@ -1,4 +1,7 @@
+import type { Location } from '@/apis/generated';
 import type { Coordinates } from '@/lib/coordinates';
+import { getDistanceKm } from '@/lib/distance';
+import { sortLocations } from '@/lib/locationSorting';
 import {
   getOffsetFromCenter,
   MIN_ZOOM,
@@ -13,6 +16,8 @@ const MARKER_CLEARANCE = 32;
 const MAX_FITTED_ZOOM = 15;
 const MAX_ORIGIN_ZOOM = 14;
 const DEFAULT_ORIGIN_ZOOM = 12;
+const NEARBY_LOCATION_COUNT = 5;
+const NEARBY_DISTANCE_KM = 15;
 
 const CONTINENT_CORNERS: Coordinates[] = [
   { lat: 25, lon: -124 },
@@ -64,16 +69,8 @@ export function fitCameraToPoints(points: Coordinates[], viewport: MapViewport):
   return panCamera({ ...center, zoom }, { x: 0, y: -(top + bottom) / 2 });
 }
 
-export function getContinentCamera(viewport: MapViewport): MapCamera {
-  return fitCameraToPoints(CONTINENT_CORNERS, viewport);
-}
-
 /** Centres on `origin`, at the highest zoom that leaves all of `nearbyPoints` unobscured. */
-export function centerCameraOnOrigin(
-  origin: Coordinates,
-  nearbyPoints: Coordinates[],
-  viewport: MapViewport,
-): MapCamera {
+function centerCameraOnOrigin(origin: Coordinates, nearbyPoints: Coordinates[], viewport: MapViewport): MapCamera {
   const center = { lat: origin.lat, lon: origin.lon };
   if (nearbyPoints.length === 0) return { ...center, zoom: DEFAULT_ORIGIN_ZOOM };
 
@@ -84,4 +81,14 @@ export function centerCameraOnOrigin(
     return Math.min(halfWidth / Math.abs(x), halfHeight / Math.abs(y));
   });
   return { ...center, zoom: clampNumber(Math.log2(Math.min(...scales)), MIN_ZOOM, MAX_ORIGIN_ZOOM) };
+}
+
+/** Shows the continent, or `origin` with its nearest few locations; always the nearest one, however distant. */
+export function getDefaultCamera(origin: Coordinates | null, locations: Location[], viewport: MapViewport): MapCamera {
+  if (!origin) return fitCameraToPoints(CONTINENT_CORNERS, viewport);
+
+  const nearbyLocations = sortLocations(locations, origin)
+    .slice(0, NEARBY_LOCATION_COUNT)
+    .filter((location, rank) => rank === 0 || getDistanceKm(origin, location) <= NEARBY_DISTANCE_KM);
+  return centerCameraOnOrigin(origin, nearbyLocations, viewport);
 }

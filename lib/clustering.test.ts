@@ -5,7 +5,7 @@ import {
   getVisibleFeatures,
   type ClusterIndex,
 } from '@/lib/clustering';
-import { buildLocation } from '@/tests/finder/fixtures';
+import { buildLocation } from '@/tests/support/locationBuilders';
 
 const CENTER = { lat: 40.75, lon: -73.99 };
 

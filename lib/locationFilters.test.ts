@@ -1,5 +1,5 @@
 import { filterLocations, NO_FILTERS } from '@/lib/locationFilters';
-import { buildHours, buildLocation, MONDAY, TIMEZONE_OFFSETS } from '@/tests/finder/fixtures';
+import { buildHours, buildLocation, MONDAY, TIMEZONE_OFFSETS } from '@/tests/support/locationBuilders';
 
 const now = new Date('2027-01-12T00:30Z');
 

@@ -25,3 +25,12 @@ export function filterLocations(
   const candidates = filters.isBorderOnly ? locations.filter(({ kind }) => kind === 'border') : locations;
   return filters.isOpenNow ? filterOpenLocations(candidates, timezoneOffsets, now) : candidates;
 }
+
+export function hasActiveFilter({ isBorderOnly, isOpenNow }: LocationFilters): boolean {
+  return isBorderOnly || isOpenNow;
+}
+
+/** The message for a directory in which `filters` match nothing. */
+export function formatNoMatchMessage({ isBorderOnly, isOpenNow }: LocationFilters): string {
+  return `No ${isBorderOnly ? 'border' : 'pickup'} locations ${isOpenNow ? 'are open right now' : 'are listed yet'}.`;
+}

@@ -1,6 +1,6 @@
 import { NO_FILTERS } from '@/lib/locationFilters';
 import { buildLocationList, formatListHeading, getWidenedRadiusKm } from '@/lib/locationList';
-import { buildLocation } from '@/tests/finder/fixtures';
+import { buildLocation } from '@/tests/support/locationBuilders';
 
 const ORIGIN = { lat: 40, lon: -74 };
 const BORDER_ONLY = { isBorderOnly: true, isOpenNow: false };

@@ -1,5 +1,5 @@
 import { searchLocations } from '@/lib/locationSearch';
-import { buildLocation } from '@/tests/finder/fixtures';
+import { buildLocation } from '@/tests/support/locationBuilders';
 
 function searchIds(query: string) {
   const locations = [

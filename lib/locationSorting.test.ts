@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { getDistanceKm } from '@/lib/distance';
 import { sortLocations } from '@/lib/locationSorting';
-import { buildLocation } from '@/tests/finder/fixtures';
+import { buildLocation } from '@/tests/support/locationBuilders';
 
 it('orders as a stable comparator sort by metres does', () => {
   const coordinates = fc.record({

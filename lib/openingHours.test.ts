@@ -10,7 +10,7 @@ import {
   MONDAY_TO_FRIDAY,
   SUNDAY,
   TIMEZONE_OFFSETS,
-} from '@/tests/finder/fixtures';
+} from '@/tests/support/locationBuilders';
 
 function getStateAt(hours: WeeklyHours, instant: string | number, closedDates: string[] = []) {
   return getOpenState({ hours, closedDates }, TIMEZONE_OFFSETS, new Date(instant));

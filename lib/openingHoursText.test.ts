@@ -14,7 +14,7 @@ import {
   MONDAY,
   MONDAY_TO_FRIDAY,
   TIMEZONE_OFFSETS,
-} from '@/tests/finder/fixtures';
+} from '@/tests/support/locationBuilders';
 
 it.each([
   ['00:00', '12:00 AM'],

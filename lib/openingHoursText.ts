@@ -1,11 +1,14 @@
 import { daysInWeek, minutesInDay } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { HoursInterval, Location, WeeklyHours } from '@/apis/generated';
 import { parseTimeOfDay, type Opening, type OpenState } from '@/lib/openingHours';
 import { createLocalTime, type LocalTime } from '@/lib/timezoneOffsets';
 
+const MAX_CLOSED_DATE_LINES = 5;
 const WEEKDAY_ABBREVIATIONS_FROM_MONDAY = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 export type OpenStateDescription = { label: string; detail: string | null };
@@ -81,4 +84,21 @@ export function formatWeeklyHoursSummary(hours: WeeklyHours): string[] {
   return runs.map(
     ({ firstDay, lastDay, hoursText }) => `${firstDay === lastDay ? firstDay : `${firstDay}–${lastDay}`} ${hoursText}`,
   );
+}
+
+/** Returns the next closures from `today`, with consecutive dates joined: "Thu, Nov 25 – Fri, Nov 26". */
+export function formatUpcomingClosedDates(closedDates: string[], today: string): string[] {
+  const isoDates = [...new Set(closedDates)].filter((date) => date >= today).sort();
+  const ranges: { start: Date; end: Date }[] = [];
+  for (const date of isoDates.map((isoDate) => parseISO(isoDate))) {
+    const currentRange = ranges.at(-1);
+    if (currentRange && differenceInCalendarDays(date, currentRange.end) === 1) currentRange.end = date;
+    else ranges.push({ start: date, end: date });
+  }
+
+  const formatDate = (date: Date): string =>
+    format(date, isSameYear(date, parseISO(today)) ? 'EEE, MMM d' : 'EEE, MMM d, yyyy');
+  return ranges
+    .slice(0, MAX_CLOSED_DATE_LINES)
+    .map(({ start, end }) => (start === end ? formatDate(start) : `${formatDate(start)} – ${formatDate(end)}`));
 }

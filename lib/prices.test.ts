@@ -1,6 +1,6 @@
 import type { PriceRow } from '@/apis/generated';
 import { describePrices, findLowestPackagePrice } from '@/lib/prices';
-import { buildLocation } from '@/tests/finder/fixtures';
+import { buildLocation } from '@/tests/support/locationBuilders';
 
 const SMALL: PriceRow = { kind: 'small', label: 'Small, up to 10 lb', amount: '4.00', currency: 'USD' };
 const LARGE: PriceRow = { kind: 'large', label: 'Large, up to 70 lb', amount: '12.00', currency: 'USD' };

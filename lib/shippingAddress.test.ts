@@ -1,5 +1,5 @@
 import { buildCheckoutFields, buildShippingAddress, formatShippingAddress } from '@/lib/shippingAddress';
-import { buildLocation } from '@/tests/finder/fixtures';
+import { buildLocation } from '@/tests/support/locationBuilders';
 
 const RECIPIENT = { name: 'Maya Tremblay', customerId: 'K7M2Q9XD' };
 

@@ -1,5 +1,5 @@
 import { getLocalDate, getLocalTime, getOffsetMinutes } from '@/lib/timezoneOffsets';
-import { TIMEZONE_OFFSETS } from '@/tests/finder/fixtures';
+import { TIMEZONE_OFFSETS } from '@/tests/support/locationBuilders';
 
 describe('getOffsetMinutes', () => {
   it.each([

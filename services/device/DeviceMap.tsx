@@ -7,7 +7,7 @@ import { appSettings } from '@/services/device/appSettings';
 import { MapboxAttribution } from '@/services/device/MapboxAttribution';
 import { convertCameraToRegion, convertRegionToCamera } from '@/services/device/mapRegion';
 import { useMapboxTileUrl } from '@/services/device/useMapboxTileUrl';
-import type { MapMarker, MapRendererProps } from '@/services/mapRenderer';
+import type { MapRendererProps } from '@/services/mapRenderer';
 
 const CAMERA_ANIMATION_MS = 450;
 /** On iOS the map's own tap recogniser also fires for a marker press, once a double tap has been ruled out. */
@@ -35,11 +35,6 @@ export function DeviceMap(props: MapRendererProps): ReactElement {
   useEffect(() => {
     if (isMapReady) moveCamera(cameraTarget);
   }, [cameraTarget, isMapReady]);
-
-  function handleMarkerPress(marker: MapMarker): void {
-    lastMarkerPressTimeRef.current = Date.now();
-    marker.onPress?.();
-  }
 
   function handleMapPress({ nativeEvent }: MapPressEvent): void {
     const followsMarkerPress = Date.now() - lastMarkerPressTimeRef.current < DUPLICATE_PRESS_WINDOW_MS;
@@ -77,7 +72,10 @@ export function DeviceMap(props: MapRendererProps): ReactElement {
             accessibilityRole={marker.onPress ? 'button' : 'image'}
             accessibilityLabel={marker.accessibilityLabel}
             stopPropagation
-            onPress={() => handleMarkerPress(marker)}
+            onPress={() => {
+              lastMarkerPressTimeRef.current = Date.now();
+              marker.onPress?.();
+            }}
           >
             {marker.view}
           </Marker>

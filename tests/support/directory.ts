@@ -1,7 +1,7 @@
 import type { Directory, Location, PriceRow } from '@/apis/generated';
 import { FakeServer } from '@/dev/fakeServer/FakeServer';
 
-import { buildHours, buildLocation, EVERY_DAY, TIMEZONE_OFFSETS } from '../finder/fixtures';
+import { buildHours, buildLocation, EVERY_DAY, TIMEZONE_OFFSETS } from './locationBuilders';
 
 const PRICES: PriceRow[] = [
   { kind: 'small', label: 'Small, up to 10 lb', amount: '4.00', currency: 'USD' },

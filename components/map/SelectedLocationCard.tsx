@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import type { Location } from '@/apis/generated';
+import { AppText, Badge, Button, IconButton } from '@/components/core';
+import { LocationIcon } from '@/components/locations/LocationIcon';
+import { LowestPriceText } from '@/components/locations/LowestPriceText';
+import { OpenStateText } from '@/components/locations/OpenStateText';
+import { motion, radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDirections } from '@/hooks/useDirections';
+import { useLocationSummary } from '@/hooks/useLocationSummary';
+
+import { overlayStyle } from './overlayStyle';
+
+const { damping, stiffness, mass } = motion.spring;
+const ENTERING_ANIMATION = FadeInDown.springify().damping(damping).stiffness(stiffness).mass(mass);
+
+type SelectedLocationCardProps = {
+  location: Location;
+  onOpenDetails: (location: Location) => void;
+  onClose: () => void;
+  /** Rendered below the buttons. */
+  children?: ReactNode;
+};
+
+/** Scrolls when large text makes it taller than the space below the search controls. */
+export function SelectedLocationCard({
+  location,
+  onOpenDetails,
+  onClose,
+  children,
+}: SelectedLocationCardProps): ReactElement {
+  const { distance, lowestPrice, hasBorderBadge } = useLocationSummary(location);
+  const openDirections = useDirections();
+  useAnnouncement(`${location.name} selected`);
+
+  return (
+    <Animated.View entering={ENTERING_ANIMATION} onAccessibilityEscape={onClose} style={[overlayStyle, styles.card]}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.summary}>
+          <LocationIcon kind={location.kind} />
+          <View style={styles.text}>
+            <AppText variant="heading" role="heading" numberOfLines={2} style={styles.name}>
+              {location.name}
+            </AppText>
+            <View style={styles.facts}>
+              {hasBorderBadge && <Badge label="Border" tone="warning" />}
+              <AppText variant="caption">
+                {distance ?? `${location.city}, ${location.region}`}
+                {lowestPrice && ' · '}
+                {lowestPrice && <LowestPriceText price={lowestPrice} />}
+              </AppText>
+            </View>
+            <OpenStateText location={location} detailKind="today_hours" />
+          </View>
+        </View>
+        <View style={styles.buttons}>
+          <Button
+            label="Directions"
+            icon="directions"
+            variant="secondary"
+            onPress={() => openDirections(location)}
+            style={styles.button}
+          />
+          <Button label="Details" onPress={() => onOpenDetails(location)} style={styles.button} />
+        </View>
+        {children}
+        <View style={styles.closeButton}>
+          <IconButton icon="close" accessibilityLabel="Close" variant="plain" onPress={onClose} />
+        </View>
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, borderRadius: radii.card },
+  content: { gap: spacing.md, padding: spacing.lg },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  name: { marginRight: spacing.xxl, fontSize: 18, lineHeight: 23 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '42%' },
+  closeButton: { position: 'absolute', top: 6, right: spacing.xs },
+});

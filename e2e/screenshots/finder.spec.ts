@@ -1,0 +1,120 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { AuthSession } from '@/apis/generated';
+
+import { createUser, STANDARD_LOCATION } from '../support/api';
+import { blockApi, getButton, getText, openApp, stallApi } from '../support/app';
+import {
+  getClusters,
+  getFilterChip,
+  getSearchField,
+  LONG_TEXT_FIELDS,
+  MONDAY_AFTERNOON,
+  overrideLocation,
+  submitSearch,
+} from '../support/finder';
+import { captureScreen, test } from '../support/screenshots';
+
+test.beforeEach(({ page }) => page.clock.setSystemTime(MONDAY_AFTERNOON));
+
+async function openMap(page: Page, session?: AuthSession) {
+  await openApp(page, '/map', session);
+  await expect(getClusters(page).first()).toBeVisible();
+}
+
+async function captureMapAndList(page: Page, state: string) {
+  await captureScreen(page, `map-${state}`);
+  await getButton(page, 'Show list').click();
+  await captureScreen(page, `list-${state}`);
+}
+
+test('without an origin', async ({ page }) => {
+  await openMap(page);
+  await captureMapAndList(page, 'continent');
+});
+
+test('a US shopper selects a pin', async ({ page }) => {
+  await openMap(page, await createUser());
+  await submitSearch(page, '10001');
+  await getButton(page, /^Chelsea Print & Copy/).click();
+  await captureMapAndList(page, 'nearby');
+});
+
+test('a Canadian shopper filters by border', async ({ page }) => {
+  await openMap(page, await createUser({ country: 'CA' }));
+  await submitSearch(page, 'V6B');
+  await getFilterChip(page, 'Border only').click();
+  await captureMapAndList(page, 'border');
+});
+
+test('locations at the same coordinates', async ({ page }) => {
+  await openMap(page);
+  await submitSearch(page, 'V6B');
+  await getButton(page, 'Group of 2 locations').first().click();
+  await expect(getText(page, '1 of 2 at this spot')).toBeVisible();
+  await captureScreen(page, 'map-same-coordinates');
+});
+
+test('long text', async ({ page }) => {
+  await overrideLocation(page, STANDARD_LOCATION.id, LONG_TEXT_FIELDS);
+  await openMap(page);
+  await submitSearch(page, '10001');
+  await getButton(page, /^Papeterie/).click();
+  await captureMapAndList(page, 'long-text');
+});
+
+test('no location within the radius', async ({ page }) => {
+  await openMap(page);
+  await submitSearch(page, 'P0L');
+  await captureMapAndList(page, 'empty');
+});
+
+test('no location matches the filters', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-11T08:30:00Z');
+  await openMap(page);
+  await getFilterChip(page, 'Border only').click();
+  await getFilterChip(page, 'Open now').click();
+  await captureMapAndList(page, 'no-match');
+});
+
+test('loading', async ({ page }) => {
+  await stallApi(page, '/locations');
+  await openApp(page, '/map');
+  await expect(getText(page, 'Loading pickup locations…')).toBeVisible();
+  await captureMapAndList(page, 'loading');
+});
+
+test('failed load', async ({ page }) => {
+  await blockApi(page);
+  await openApp(page, '/map');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'map-error');
+});
+
+test('offline', async ({ page }) => {
+  await openMap(page);
+  await submitSearch(page, 'Toronto, ON');
+  await blockApi(page);
+  await page.reload();
+  await expect(getText(page, /^Offline, last updated/)).toBeVisible();
+  await captureMapAndList(page, 'offline');
+});
+
+test('search', async ({ page }) => {
+  await openMap(page);
+  await getSearchField(page).focus();
+  await captureScreen(page, 'search-empty');
+  await getSearchField(page).fill('port');
+  await captureScreen(page, 'search-suggestions');
+  await submitSearch(page, 'sault sainte marie');
+  await captureScreen(page, 'search-ambiguous');
+  await submitSearch(page, '00000');
+  await captureScreen(page, 'search-not-recognised');
+});
+
+test('location permission denied', async ({ page }) => {
+  await openMap(page);
+  await getButton(page, 'Near me').click();
+  await expect(getButton(page, 'Not now')).toBeVisible();
+  await captureScreen(page, 'map-permission-denied');
+});
