@@ -1,5 +1,5 @@
 /** Names and traditional abbreviations by postal abbreviation, each as its `splitWords` output joined without spaces. */
-type RegionNames = Partial<Record<string, string[]>>;
+type RegionNames = Record<string, string[]>;
 
 const US_REGION_NAMES: RegionNames = {
   AK: ['alaska'],
@@ -79,14 +79,20 @@ const CANADIAN_REGION_NAMES: RegionNames = {
 const US_NAMES = ['us', 'usa', 'unitedstates', 'unitedstatesofamerica', 'etatsunis'];
 const CANADA_NAMES = ['ca', 'can', 'canada'];
 
+const QUALIFIERS_BY_REGION = new Map(
+  Object.entries({ ...US_REGION_NAMES, ...CANADIAN_REGION_NAMES }).map(([region, names]) => {
+    const suffixes = ['', ...getCountryNames(region)];
+    return [region, [region.toLowerCase(), ...names].flatMap((name) => suffixes.map((suffix) => name + suffix))];
+  }),
+);
+
 export function getCountryNames(region: string): string[] {
   return region in CANADIAN_REGION_NAMES ? CANADA_NAMES : US_NAMES;
 }
 
 /** Every name of `region`, alone and followed by each name of its country. */
 export function getRegionNames(region: string): string[] {
-  const names = [region.toLowerCase(), ...(US_REGION_NAMES[region] ?? CANADIAN_REGION_NAMES[region] ?? [])];
-  return names.flatMap((name) => [name, ...getCountryNames(region).map((countryName) => name + countryName)]);
+  return QUALIFIERS_BY_REGION.get(region) ?? [];
 }
 
 export function removeTrailingCountry(words: string[]): string[] {

@@ -1,5 +1,5 @@
-const APOSTROPHES = /['`´ʻʼ‘’′＇]/g;
-const ACCENTS_AND_INVISIBLE_CHARACTERS = /[\p{M}\p{Cf}]/gu;
+import { normalizeSearchText } from '@/lib/searchText';
+
 const REGION_JOINED_TO_ZIP_CODE = /([a-z]{2})(\d{5})\b/;
 
 const CANONICAL_WORDS = new Map([
@@ -25,14 +25,7 @@ const FIRST_WORD_EXPANSIONS = new Map([
 
 /** Splits `text` into lowercase words of ASCII letters and digits. */
 export function splitWords(text: string): string[] {
-  const foldedText = text
-    .replace(APOSTROPHES, '')
-    .normalize('NFKD')
-    .replace(ACCENTS_AND_INVISIBLE_CHARACTERS, '')
-    .toLowerCase()
-    .replace(/œ/g, 'oe')
-    .replace(/&/g, ' and ')
-    .replace(REGION_JOINED_TO_ZIP_CODE, '$1 $2');
+  const foldedText = normalizeSearchText(text).replace(REGION_JOINED_TO_ZIP_CODE, '$1 $2');
   return foldedText.match(/[a-z0-9]+/g) ?? [];
 }
 
