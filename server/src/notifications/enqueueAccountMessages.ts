@@ -1,6 +1,7 @@
+import type { EmailCodePurpose } from '../auth/schemas.ts';
 import { computeSha256, encryptText } from '../crypto.ts';
 import type { Executor } from '../db/client.ts';
-import { addJobs, type CodeJobPayload, type EmailCodePurpose, type JobPayloads } from './jobs.ts';
+import { addJobs, type CodeJobPayload, type JobPayloads } from './jobs.ts';
 
 /** Someone is waiting for these, so they precede any backlog. A seventh attempt would come after a code expires. */
 const CODE_REQUEST_OPTIONS = { maxAttempts: 6, priority: -1 };

@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm';
 
+import type { EmailCodePurpose } from '../auth/schemas.ts';
 import { computeSha256 } from '../crypto.ts';
 import type { Executor } from '../db/client.ts';
 import type { ReminderKind } from './table.ts';
-
-export type EmailCodePurpose = 'sign_up' | 'sign_in' | 'password_reset' | 'email_change' | 'account_deletion';
 
 /** Holds IDs only: the recipient, the preferences and the package are read again on every attempt. */
 export interface PackageJobPayload {

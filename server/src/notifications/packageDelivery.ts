@@ -54,7 +54,7 @@ export function createDeliveryLoader(
   const laterEventQuery = database
     .select({ id: laterEvents.id })
     .from(laterEvents)
-    .where(and(eq(laterEvents.packageId, statusEvents.packageId), gt(laterEvents.at, statusEvents.at)));
+    .where(and(eq(laterEvents.packageId, statusEvents.packageId), gt(laterEvents.sequence, statusEvents.sequence)));
   const { name, street, city, region, postalCode, phone, lat, lon } = locations;
   const query = database
     .select({

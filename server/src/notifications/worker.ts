@@ -1,5 +1,6 @@
 import { connectDatabase } from '../db/client.ts';
 import type { Logger } from '../logger.ts';
+import { MINUTE_MS } from '../time.ts';
 import { runJobs } from './jobRunner.ts';
 import { startPeriodicTask, type PeriodicTask } from './periodicTasks.ts';
 import { deleteExhaustedJobs, releaseStaleLocks } from './queueMaintenance.ts';
@@ -12,8 +13,12 @@ const POOL_SIZE = 9;
 
 const NOTIFICATION_PERIODIC_TASKS: PeriodicTask[] = [
   { name: 'release_stale_locks', intervalMs: 10_000, run: releaseStaleLocks },
-  { name: 'delete_exhausted_jobs', intervalMs: 60_000, run: deleteExhaustedJobs },
-  { name: 'dispatch_due_reminders', intervalMs: 60_000, run: (database) => dispatchDueReminders(database, new Date()) },
+  { name: 'delete_exhausted_jobs', intervalMs: MINUTE_MS, run: deleteExhaustedJobs },
+  {
+    name: 'dispatch_due_reminders',
+    intervalMs: MINUTE_MS,
+    run: (database) => dispatchDueReminders(database, new Date()),
+  },
 ];
 
 interface WorkerOptions {

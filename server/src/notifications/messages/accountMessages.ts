@@ -1,5 +1,6 @@
+import type { EmailCodePurpose } from '../../auth/schemas.ts';
 import { CODE_LIFETIME_MINUTES } from '../../auth/verificationCodes.ts';
-import type { EmailCodePurpose, JobPayloads } from '../jobs.ts';
+import type { JobPayloads } from '../jobs.ts';
 import { renderEmail, type RenderedEmail } from './emailContent.ts';
 
 const PURPOSE_TEXTS: Record<EmailCodePurpose, { subject: string; heading: string; action: string }> = {

@@ -2,31 +2,15 @@
 import { html } from 'hono/html';
 import type { HtmlEscapedString } from 'hono/utils/html';
 
+import { COLORS, FONT_FAMILY } from '../../theme.ts';
 import type { EmailContent, EmailRow } from './emailContent.ts';
 
 type Markup = ReturnType<typeof html>;
-
-const COLORS = {
-  screen: '#0F131C',
-  glow: '#0A3372',
-  card: '#191C25',
-  cardBorder: '#2B2E37',
-  raised: '#22262E',
-  heading: '#F8F7FF',
-  body: '#DFE2EF',
-  secondary: '#C2C6D8',
-  muted: '#9DA2B4',
-  action: '#0066FF',
-  onAction: '#FFFFFF',
-  money: '#FFE399',
-};
 
 const CODE_COLORS = {
   pickup: { background: '#0D2A29', border: '#0A5B47', label: '#00E297' },
   verification: { background: '#0D1F3C', border: '#123F85', label: '#B3C5FF' },
 };
-
-const FONT_FAMILY = 'Inter, -apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif';
 
 /** Invisible characters that fill the inbox preview, which would otherwise run on into the code. */
 const PREVIEW_PADDING = '\u200C\u00A0'.repeat(120);
