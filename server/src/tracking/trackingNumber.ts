@@ -11,6 +11,8 @@ const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}|[\uFE00-\uFE0F]/gu;
 const LABEL_PATTERN =
   /^((ups|fedex|usps|canada post|dhl|purolator)[\s:]+)?(tracking\s*(number|no\b\.?|id\b|code\b)?)?[\s:#]*/i;
 const SURROUNDING_PUNCTUATION_PATTERN = /^[\s"'“‘(<[]+|[\s"'”’)>\].,;]+$/g;
+/** A scanner emits this control character between the fields of a GS1 barcode. */
+const GS1_FIELD_SEPARATOR = '\u001D';
 const GROUP_SEPARATOR_PATTERN = /[\s.\u2010-\u2015\u2212-]/g;
 /** A sentence or a host name, which would pass as a number once its separators were removed. */
 const NON_NUMBER_TEXT_PATTERN = /^[a-z]{2,}\s+[a-z]{2,}\s|^www\.|[a-z]\.(com|net|org|ca)$/i;
@@ -23,6 +25,11 @@ const FEDEX_BARCODE_PATTERNS = [/^\d{22}(\d{12})$/, /^3\d{15}(\d{12})\d{4}$/, /^
 
 function listCapturedNumbers(barcode: string, patterns: RegExp[]): string[] {
   return patterns.flatMap((pattern) => pattern.exec(barcode)?.[1] ?? []);
+}
+
+/** Whitespace usually groups one number, but it separates two when both sides are numbers of a carrier. */
+function isNumberList(text: string): boolean {
+  return text.split(/\s+/).filter((group) => detectCarrier(group.toUpperCase()) !== 'Other').length > 1;
 }
 
 function removeUspsRoutingPrefix(barcode: string): string {
@@ -41,8 +48,12 @@ export function normalizeTrackingNumber(input: string): string | null {
   const numberText = (parseTrackingLink(visibleText)?.numberText ?? visibleText)
     .replace(LABEL_PATTERN, '')
     .replace(SURROUNDING_PUNCTUATION_PATTERN, '');
-  const compactNumber = numberText.replace(GROUP_SEPARATOR_PATTERN, '');
-  if (NON_NUMBER_TEXT_PATTERN.test(numberText) || !VALID_NUMBER_PATTERN.test(compactNumber)) {
+  const compactNumber = numberText.replace(GS1_FIELD_SEPARATOR, '').replace(GROUP_SEPARATOR_PATTERN, '');
+  if (
+    NON_NUMBER_TEXT_PATTERN.test(numberText) ||
+    isNumberList(numberText) ||
+    !VALID_NUMBER_PATTERN.test(compactNumber)
+  ) {
     return null;
   }
   return removeUspsRoutingPrefix(compactNumber.toUpperCase());
