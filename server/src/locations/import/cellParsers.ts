@@ -6,7 +6,6 @@ import { findTimezone } from '../timezones.ts';
 import { CellError } from './faults.ts';
 
 const MAX_TEXT_LENGTH = 100;
-const MAX_DAY_COUNT = 365;
 
 /** Makes headers and keywords comparable: "Postal Code" and "postal_code" both give "postalcode". */
 export function normalizeKeyword(text: string): string {
@@ -48,21 +47,13 @@ export function parseText(text: string): string {
 
 /** Restores the leading zero that a spreadsheet drops from a ZIP. `listRowFaults` compares the result with the region. */
 export function parsePostalCode(text: string): string {
-  const compactText = text.toUpperCase().replace(/[ \u2010-\u2015-]/g, '');
+  const compactText = normalizeIdentifier(text)
+    .toUpperCase()
+    .replace(/[ \u2010-\u2015-]/g, '');
   if (/^([A-Z]\d){3}$/.test(compactText)) return `${compactText.slice(0, 3)} ${compactText.slice(3)}`;
   if (/^\d{4,5}$/.test(compactText)) return compactText.padStart(5, '0');
   if (/^\d{8,9}$/.test(compactText)) return `${compactText.slice(0, -4).padStart(5, '0')}-${compactText.slice(-4)}`;
   throw new CellError('is not a ZIP code such as 98230 or a postal code such as V6B 1A1');
-}
-
-/** Rounds to six decimals (11 cm), so that a spreadsheet's floating-point noise is not a change. */
-export function parseCoordinate(text: string): number {
-  const decimalText = text
-    .replace(/^[\u2013\u2212]/, '-')
-    .replace(',', '.')
-    .replace(/°$/, '');
-  if (!/^[+-]?\d{1,3}(\.\d+)?$/.test(decimalText)) throw new CellError('is not in decimal degrees, such as -122.7471');
-  return Number(Number(decimalText).toFixed(6));
 }
 
 export function parseTimezone(text: string): string {
@@ -78,19 +69,4 @@ export function parsePhone(text: string): string {
     throw new CellError('is not a US or Canadian phone number with an area code and no extension');
   }
   return phoneNumber.number;
-}
-
-/** At most two decimals are accepted, so a comma or point is never a thousands separator. */
-export function parseFee(text: string): string {
-  const [, units, decimals = ''] = /^\$? ?(\d{1,3}|(?=[.,]))(?:[.,](\d{1,2}))? ?\$?$/.exec(text) ?? [];
-  if (units === undefined) throw new CellError('is not an amount from 0 to 999.99 with at most two decimals');
-  return `${Number(units)}.${decimals.padEnd(2, '0')}`;
-}
-
-export function parseDayCount(text: string): number {
-  const digits = /^(\d+)(?:[.,]00?| days?)?$/.exec(text)?.[1];
-  if (digits === undefined || Number(digits) > MAX_DAY_COUNT) {
-    throw new CellError(`is not a whole number of days from 0 to ${MAX_DAY_COUNT}`);
-  }
-  return Number(digits);
 }

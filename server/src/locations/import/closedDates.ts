@@ -5,8 +5,18 @@ import { CellError } from './faults.ts';
 const MAX_CLOSED_DATES = 100;
 const YEAR_FIRST_PATTERN = /^(20\d\d)[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](20\d\d)$/;
+const MONTH_ABBREVIATIONS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
 const isoDateSchema = z.iso.date();
+
+/** Rewrites "Dec 25, 2027" and "25-Dec-2027" as "2027-12-25", so that no date contains a list separator. */
+function replaceMonthNames(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/\b([a-z]{3})[a-z]*\.? (\d{1,2}),? (20\d\d)\b/g, '$3-$1-$2')
+    .replace(/\b(\d{1,2})[ -]([a-z]{3})[a-z]*\.?[ -](20\d\d)\b/g, '$3-$2-$1')
+    .replace(/(?<=-)[a-z]{3}(?=-)/g, (abbreviation) => String(MONTH_ABBREVIATIONS.indexOf(abbreviation) + 1));
+}
 
 /** A spreadsheet rewrites a lone date in its locale's order, which only a day above 12 reveals. */
 function convertToYearFirst(text: string): string {
@@ -31,7 +41,9 @@ function parseDate(text: string): string {
 
 /** Returns distinct YYYY-MM-DD dates in ascending order. */
 export function parseClosedDates(text: string): string[] {
-  const dateTexts = text.split(/[;,| ]+/).filter((dateText) => dateText !== '');
+  const dateTexts = replaceMonthNames(text)
+    .split(/[;,| ]+/)
+    .filter((dateText) => dateText !== '');
   if (dateTexts.length > MAX_CLOSED_DATES) throw new CellError(`has more than ${MAX_CLOSED_DATES} dates`);
   return [...new Set(dateTexts.map(parseDate))].sort();
 }

@@ -1,19 +1,10 @@
 import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
 
 import type { LocationRow } from '../table.ts';
-import {
-  createKeywordParser,
-  parseCoordinate,
-  parseDayCount,
-  parseFee,
-  parseId,
-  parsePhone,
-  parsePostalCode,
-  parseText,
-  parseTimezone,
-} from './cellParsers.ts';
+import { createKeywordParser, parseId, parsePhone, parsePostalCode, parseText, parseTimezone } from './cellParsers.ts';
 import { parseClosedDates } from './closedDates.ts';
 import { formatHours, parseHours } from './hours.ts';
+import { parseCoordinate, parseDayCount, parseFee } from './numberParsers.ts';
 import { REGIONS } from './regions.ts';
 
 export type Field = keyof LocationRow;

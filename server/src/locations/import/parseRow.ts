@@ -10,6 +10,7 @@ interface ParsedRow {
   faults: FieldFault[];
 }
 
+const MAX_CELL_LENGTH = 2000;
 const MAX_QUOTED_LENGTH = 60;
 
 function quoteCell(cell: string): string {
@@ -18,6 +19,7 @@ function quoteCell(cell: string): string {
 }
 
 function parseCell(cell: string, field: Field): Partial<LocationRow> {
+  if (cell.length > MAX_CELL_LENGTH) throw new CellError(`is longer than ${MAX_CELL_LENGTH} characters`);
   const { data: text } = textLineSchema.safeParse(cell);
   if (text === undefined) throw new CellError('contains a control character');
   if (text === '' && field === 'active') return {};

@@ -32,7 +32,6 @@ export function readRecords(fileContent: Uint8Array): CsvRecord[] {
     parse(lines.slice(titleLineCount).join('\n'), {
       delimiter,
       trim: delimiter !== '\t',
-      relax_quotes: true,
       relax_column_count: true,
       on_record: (cells, { lines: parsedLineCount }) => {
         records.push({ lineNumber, cells });
@@ -42,7 +41,9 @@ export function readRecords(fileContent: Uint8Array): CsvRecord[] {
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new InvalidFileError([{ lineNumber, message: 'a cell has an unmatched quotation mark' }]);
+    throw new InvalidFileError([
+      { lineNumber, message: 'has a stray quotation mark; quote the whole cell and double the marks inside it' },
+    ]);
   }
   return records.filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
 }
