@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { type ComponentType, createContext, use } from 'react';
 
 import type { MapRendererProps } from './mapRenderer';
+import type { PushGateway } from './pushGateway';
 import type { SecureStorage } from './secureStorage';
 
 /** What an entry point hands to `AppRoot`. */
@@ -10,6 +11,7 @@ export type Services = {
   /** Replaces axios's network transport. */
   httpAdapter?: AxiosAdapter;
   secureStorage: SecureStorage;
+  pushGateway: PushGateway;
   /** Null when the device cannot draw a map. */
   MapRenderer: ComponentType<MapRendererProps> | null;
   shareText: (text: string) => Promise<unknown>;

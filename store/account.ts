@@ -4,25 +4,33 @@ import { deleteUser } from '@/apis/users';
 import { logFailure } from '@/services/errorLog';
 
 import { closePackages, openPackages } from './packages';
+import { closePrefs, openPrefs } from './prefs';
+import { hidePushOffer } from './pushOffer';
 import { updateSession, useSessionStore } from './session';
 import { persistedProfile, readToken, removeToken, writeToken } from './storage/sessionStorage';
 import { closeSyncQueue, discardSyncQueue, openSyncQueue } from './syncQueue';
 import { showToast } from './toast';
 import { queueTokenRevocation } from './tokenRevocation';
 
-// Invariant: the package and queue stores hold a user's data before that user's token is set, and are emptied
-// when it is cleared. No request pairs one user's token with another's data.
+// Invariant: the package, queue and preference stores hold a user's data before that user's token is set, and are
+// emptied when it is cleared. No request pairs one user's token with another's data.
+
+async function openUserStores(userId: string): Promise<void> {
+  await Promise.all([openPackages(userId), openSyncQueue(userId), openPrefs(userId)]);
+}
 
 async function openAccount({ token, user }: AuthSession): Promise<void> {
-  await Promise.all([openPackages(user.id), openSyncQueue(user.id)]);
+  await openUserStores(user.id);
   await updateSession({ status: 'ready', token, user, isGuest: false });
 }
 
 async function closeAccount(): Promise<void> {
   closeSyncQueue();
+  hidePushOffer();
   await Promise.all([
     updateSession({ token: null, user: null }),
     closePackages(),
+    closePrefs(),
     removeToken().catch(logFailure('Removing the token')),
   ]);
 }
@@ -44,6 +52,11 @@ export async function restoreSession(): Promise<void> {
     await queueTokenRevocation(token);
     await closeAccount();
   }
+  // A backup restored to another phone has the profile and the caches, but no token.
+  if (profile?.user) {
+    await openUserStores(profile.user.id);
+    await closeAccount();
+  }
   useSessionStore.setState({ status: 'ready', isGuest: profile?.isGuest ?? false });
 }
 
@@ -51,6 +64,13 @@ export async function startSession(session: AuthSession): Promise<void> {
   await signOut();
   await writeToken(session.token).catch(logFailure('Storing the token'));
   await openAccount(session);
+}
+
+/** Awaits a request that returns a new session, and starts that session. */
+export async function applySessionRequest(request: Promise<ApiResult<AuthSession>>): Promise<ApiResult<AuthSession>> {
+  const result = await request;
+  if (result.ok) await startSession(result.data);
+  return result;
 }
 
 /** Works offline. It discards unsynced packages, so the caller warns first. */

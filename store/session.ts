@@ -28,6 +28,13 @@ export function useCurrentUser(): User | null {
   return useSessionStore((state) => state.user);
 }
 
+/** Calls `listener` on sign-out, account deletion and a 401. Returns the function that unsubscribes. */
+export function onSessionEnd(listener: () => void): () => void {
+  return useSessionStore.subscribe((state, previousState) => {
+    if (previousState.user && !state.user) listener();
+  });
+}
+
 export async function updateSession(change: Partial<SessionState>): Promise<void> {
   useSessionStore.setState(change);
   const { user, isGuest } = useSessionStore.getState();

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ToastHost } from '@/components/core';
+import { PushOfferDialog } from '@/components/notifications/PushOfferDialog';
 import { colors } from '@/constants/theme';
+import { useNotificationSync } from '@/hooks/useNotificationSync';
+import { usePushMessages } from '@/hooks/usePushMessages';
 import { useServerSync } from '@/hooks/useServerSync';
 import { useSignOutRedirect } from '@/hooks/useSignOutRedirect';
 
@@ -20,6 +23,8 @@ const NAVIGATION_THEME: Theme = {
 export function RootStack(): ReactElement {
   const isMotionReduced = useReducedMotion();
   useServerSync();
+  useNotificationSync();
+  usePushMessages();
   useSignOutRedirect();
 
   return (
@@ -35,6 +40,7 @@ export function RootStack(): ReactElement {
           />
         ))}
       </Stack>
+      <PushOfferDialog />
       <ToastHost />
     </ThemeProvider>
   );

@@ -2,6 +2,7 @@ import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { FakeMap } from '@/dev/FakeMap';
+import { FakePushGateway } from '@/dev/FakePushGateway';
 import type { FakeServer } from '@/dev/fakeServer/FakeServer';
 import { createSession, type FakeAccount } from '@/dev/fakeServer/state';
 import { type Services, ServicesContext } from '@/services/context';
@@ -40,6 +41,7 @@ export async function launchApp(server: FakeServer, { account, url = '/', servic
     apiUrl: 'https://api.holdpoint.test',
     httpAdapter: server.adapter,
     secureStorage,
+    pushGateway: new FakePushGateway(),
     MapRenderer: FakeMap,
     shareText: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+
+import { Button, Notice } from '@/components/core';
+
+type FormFooterProps<Values extends FieldValues> = { control: Control<Values>; label: string; onSubmit: () => void };
+
+/** The submit button, below any failure that belongs to no field. */
+export function FormFooter<Values extends FieldValues>({
+  control,
+  label,
+  onSubmit,
+}: FormFooterProps<Values>): ReactElement {
+  const { errors, isSubmitting } = useFormState({ control });
+  const errorMessage = errors.root?.message;
+
+  return (
+    <>
+      {errorMessage !== undefined && <Notice tone="danger" icon="error" message={errorMessage} />}
+      <Button label={label} isLoading={isSubmitting} onPress={onSubmit} />
+    </>
+  );
+}

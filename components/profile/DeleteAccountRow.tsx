@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+
+import { describeFailure } from '@/apis/failure';
+import { AppText, ConfirmDialog, IconTile, ListRow } from '@/components/core';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { deleteAccount } from '@/store/account';
+import { refreshPackages, usePackageStore } from '@/store/packages';
+import { showToast } from '@/store/toast';
+
+import { WaitingPackageRow } from './WaitingPackageRow';
+
+function describeDeletion(arrivedCount: number): string {
+  if (arrivedCount === 0) return 'This can’t be undone, and your customer ID stops working for new orders.';
+  return arrivedCount === 1
+    ? 'This can’t be undone. A package is still waiting for you, so note its code first.'
+    : `This can’t be undone. ${arrivedCount} packages are still waiting for you, so note their codes first.`;
+}
+
+export function DeleteAccountRow(): ReactElement {
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const [error, setError] = useState<string>();
+  const arrivedPackages = usePackageStore((state) => state.packages).filter(({ status }) => status === 'arrived');
+
+  function openDialog(): void {
+    void refreshPackages();
+    setError(undefined);
+    setIsDialogVisible(true);
+  }
+
+  const [confirmDeletion, isDeleting] = useExclusiveAction(async () => {
+    const result = await deleteAccount();
+    if (result.ok) showToast('Your account has been deleted');
+    else setError(describeFailure(result.failure));
+  });
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="delete" tone="danger" />}
+        title="Delete account"
+        titleColor="danger"
+        trailing={null}
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        isDestructive
+        icon="delete"
+        title="Delete your account?"
+        message={describeDeletion(arrivedPackages.length)}
+        confirmLabel="Delete my account"
+        isConfirming={isDeleting}
+        error={error}
+        onConfirm={confirmDeletion}
+        // A request that has been sent cannot be cancelled.
+        onCancel={() => setIsDialogVisible(isDeleting)}
+      >
+        {arrivedPackages.map((arrivedPackage) => (
+          <WaitingPackageRow key={arrivedPackage.id} arrivedPackage={arrivedPackage} />
+        ))}
+        <AppText variant="caption">
+          We remove your profile, alert settings and expected packages. Packages that reached a store stay on record
+          under your customer ID. One still waiting keeps your name until it’s picked up or returned.
+        </AppText>
+      </ConfirmDialog>
+    </>
+  );
+}

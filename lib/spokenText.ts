@@ -1,0 +1,4 @@
+/** Separates the characters of `code`, so that a screen reader speaks them one by one. */
+export function spellOutCode(code: string): string {
+  return [...code].join(' ');
+}
