@@ -1,5 +1,6 @@
 import { bodyLimit } from 'hono/body-limit';
 
+import { createAccountDeletionRoutes } from './accountDeletion/routes.ts';
 import { createAuthRoutes } from './auth/routes.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createHealthRoutes } from './health/routes.ts';
@@ -36,6 +37,7 @@ export function createApp(dependencies: Dependencies): Router {
   app.route('/', createPhoneRoutes(dependencies));
   app.route('/', createStaffRoutes(dependencies));
   app.route('/', createHealthRoutes(dependencies));
+  app.route('/', createAccountDeletionRoutes(dependencies));
 
   app.notFound((context) => respondWithError(new ApiError('not_found', 'No route has this method and path.'), context));
   app.onError(respondWithError);

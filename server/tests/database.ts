@@ -13,11 +13,14 @@ export interface TestDatabase {
 
 export const silentLogger = createLogger('silent');
 
-async function cloneTemplate(registerCleanup: (cleanup: () => Promise<void>) => void): Promise<TestDatabase> {
+function createDatabaseUrl() {
   const templateUrl = inject('templateDatabaseUrl');
-  const templateName = getDatabaseName(templateUrl);
-  const url = replaceDatabaseName(templateUrl, `${templateName}_${randomBytes(4).toString('hex')}`);
-  await createDatabase(url, templateName);
+  return replaceDatabaseName(templateUrl, `${getDatabaseName(templateUrl)}_${randomBytes(4).toString('hex')}`);
+}
+
+async function cloneTemplate(registerCleanup: (cleanup: () => Promise<void>) => void): Promise<TestDatabase> {
+  const url = createDatabaseUrl();
+  await createDatabase(url, getDatabaseName(inject('templateDatabaseUrl')));
   const database = await connectDatabase({ url, logger: silentLogger, poolSize: 8 });
   registerCleanup(async () => {
     await database.$client.end();
@@ -34,4 +37,11 @@ export function createSuiteDatabase() {
 /** Creates an empty, migrated database that is dropped after the calling test. */
 export function createTestDatabase() {
   return cloneTemplate(onTestFinished);
+}
+
+/** Returns the URL of a database that does not exist yet and is dropped after the calling test. */
+export function reserveDatabaseUrl() {
+  const url = createDatabaseUrl();
+  onTestFinished(() => dropDatabase(url));
+  return url;
 }

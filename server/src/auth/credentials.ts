@@ -5,6 +5,11 @@ import { verifyPassword } from './passwords.ts';
 import type { EmailCodePurpose } from './schemas.ts';
 import { consumeVerificationCode, createInvalidCodeError } from './verificationCodes.ts';
 
+export interface CodeCredentials {
+  email: string;
+  verificationCode: string;
+}
+
 /** Returns undefined for a wrong password and for an unknown `email`; both count against the same rate limit. */
 export async function authenticateByPassword(
   { database, rateLimiter }: Dependencies,
@@ -22,7 +27,7 @@ export async function authenticateByPassword(
 export async function authenticateByCode(
   { database, secretKey }: Dependencies,
   purpose: EmailCodePurpose,
-  { email, verificationCode }: { email: string; verificationCode: string },
+  { email, verificationCode }: CodeCredentials,
 ): Promise<UserRow> {
   await consumeVerificationCode(database, secretKey, { subject: email, purpose }, verificationCode);
   const user = await findUserByEmail(database, email);

@@ -9,7 +9,7 @@ import { resetPassword, signIn, signUp } from './service.ts';
 import { createSessionMiddleware, deleteSession } from './sessions.ts';
 
 /** For public routes that check a password or a code. */
-export function createAttemptLimitMiddleware({ rateLimiter, trustedProxyCount }: Dependencies): MiddlewareHandler {
+function createAttemptLimitMiddleware({ rateLimiter, trustedProxyCount }: Dependencies): MiddlewareHandler {
   return async (context, next) => {
     await rateLimiter.consume('authAttemptsPerAddress', getClientAddress(context, trustedProxyCount));
     await next();

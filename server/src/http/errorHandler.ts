@@ -1,17 +1,26 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { ZodError } from 'zod';
 
 import { isTransientDatabaseError } from '../db/errors.ts';
 import { ApiError, ERROR_STATUSES, type ErrorResponse } from './errors.ts';
 import type { AppEnv } from './router.ts';
 
-export function convertToApiError(error: unknown): ApiError {
+function createValidationError({ issues }: ZodError): ApiError {
+  const fieldErrors: Record<string, string> = {};
+  for (const issue of issues) {
+    if (issue.path.length > 0) fieldErrors[issue.path.join('.')] ??= issue.message;
+  }
+  return new ApiError('validation_failed', issues[0]?.message ?? 'The request is not valid.', { fieldErrors });
+}
+
+export function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof ZodError) return createValidationError(error);
   // Hono's validators throw this for a malformed body or an unsupported media type.
   if (error instanceof HTTPException) {
-    return new ApiError('validation_failed', 'The body must be valid JSON, sent as Content-Type: application/json.', {
-      fieldErrors: {},
-    });
+    const message = 'The body must be valid JSON, sent as Content-Type: application/json.';
+    return new ApiError('validation_failed', message, { fieldErrors: {} });
   }
   if (isTransientDatabaseError(error)) {
     return new ApiError('service_unavailable', 'Holdpoint is unavailable right now. Try again in a moment.');
@@ -19,10 +28,14 @@ export function convertToApiError(error: unknown): ApiError {
   return new ApiError('internal_error', 'Something went wrong on our side. Try again.');
 }
 
+export function getErrorHeaders({ details }: ApiError): Record<string, string> {
+  return details.retryAfterSeconds === undefined ? {} : { 'Retry-After': String(details.retryAfterSeconds) };
+}
+
 export function respondWithError(error: Error, context: Context<AppEnv>): Response {
-  const { code, message, details } = convertToApiError(error);
-  const { retryAfterSeconds, ...bodyDetails } = details;
-  if (retryAfterSeconds !== undefined) context.header('Retry-After', String(retryAfterSeconds));
-  const body: ErrorResponse = { code, message, requestId: context.get('requestId'), ...bodyDetails };
-  return context.json(body, ERROR_STATUSES[code]);
+  const apiError = convertToApiError(error);
+  const { code, message } = apiError;
+  const { fieldErrors, existingPackage } = apiError.details;
+  const body: ErrorResponse = { code, message, requestId: context.get('requestId'), fieldErrors, existingPackage };
+  return context.json(body, ERROR_STATUSES[code], getErrorHeaders(apiError));
 }

@@ -24,10 +24,12 @@ export interface HttpServer {
 /** `port` 0 selects a free port. Without `host` the server listens on every interface. */
 export async function startHttpServer(app: Hono<AppEnv>, port: number, host?: string): Promise<HttpServer> {
   const handleRequest = getRequestListener(app.fetch);
-  const server = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    (request, response) => void handleRequest(request, response),
-  );
+  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  server.on('request', (request, response) => {
+    // Responses hold tokens and pickup codes, so none is cached unless its route sets this header itself.
+    response.setHeader('Cache-Control', 'no-store');
+    void handleRequest(request, response);
+  });
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {

@@ -1,28 +1,18 @@
 import type { HttpBindings } from '@hono/node-server';
-import { OpenAPIHono, type z } from '@hono/zod-openapi';
-
-import { ApiError } from './errors.ts';
+import { OpenAPIHono } from '@hono/zod-openapi';
 
 export interface AppEnv {
   Bindings: HttpBindings;
   Variables: { requestId: string };
 }
 
-function createValidationError({ issues }: z.ZodError): ApiError {
-  const fieldErrors: Record<string, string> = {};
-  for (const issue of issues) {
-    if (issue.path.length > 0) fieldErrors[issue.path.join('.')] ??= issue.message;
-  }
-  return new ApiError('validation_failed', issues[0]?.message ?? 'The request is not valid.', { fieldErrors });
-}
+export type Router = OpenAPIHono<AppEnv>;
 
-/** A router whose routes reject a request that breaks their contract with `validation_failed`. */
-export function createRouter(): OpenAPIHono<AppEnv> {
+/** A request that breaks its route's contract goes to the app's error handler as a `ZodError`. */
+export function createRouter(): Router {
   return new OpenAPIHono<AppEnv>({
     defaultHook: (result) => {
-      if (!result.success) throw createValidationError(result.error);
+      if (!result.success) throw result.error;
     },
   });
 }
-
-export type Router = OpenAPIHono<AppEnv>;
