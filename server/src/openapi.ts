@@ -8,7 +8,7 @@ import * as prefsContract from './prefs/contract.ts';
 import * as staffContract from './staff/contract.ts';
 import * as usersContract from './users/contract.ts';
 
-const ROUTES = Object.values({
+export const ROUTES = Object.values({
   ...authContract,
   ...usersContract,
   ...locationsContract,

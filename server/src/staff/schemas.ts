@@ -14,6 +14,11 @@ const customerIdSchema = z
   .transform(normalizeCustomerId)
   .pipe(z.string('customerId must be 8 letters and digits.'));
 
+const occurredAtSchema = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+  'occurredAt must be an ISO 8601 date and time with Z or a UTC offset.',
+);
+
 const commonEventFields = {
   eventId: z
     .string('eventId must be 1 to 128 printable ASCII characters.')
@@ -22,9 +27,7 @@ const commonEventFields = {
   locationId: locationIdSchema,
   customerId: customerIdSchema,
   trackingNumber: trackingNumberSchema,
-  occurredAt: z.iso
-    .datetime({ offset: true, error: 'occurredAt must be an ISO 8601 date and time with Z or a UTC offset.' })
-    .optional(),
+  occurredAt: occurredAtSchema.optional(),
   note: textLineSchema.max(MAX_NOTE_LENGTH, `note must have at most ${MAX_NOTE_LENGTH} characters.`).optional(),
 };
 

@@ -1,0 +1,37 @@
+import type pg from 'pg';
+import { describe, expect, it, vi } from 'vitest';
+
+import { createSuiteDatabase } from '../../tests/database.ts';
+import { runTransaction } from './client.ts';
+import { isTransientDatabaseError } from './errors.ts';
+import { rateLimitCounters } from './tables.ts';
+
+const { database } = await createSuiteDatabase();
+const pool = database.$client;
+
+describe('runTransaction', () => {
+  it('rolls back when the callback throws', async () => {
+    const result = runTransaction(database, async (transaction) => {
+      await transaction.insert(rateLimitCounters).values({ key: 'rolled back' });
+      throw new Error('Callback failed');
+    });
+
+    await expect(result).rejects.toThrow('Callback failed');
+    expect(await database.$count(rateLimitCounters)).toBe(0);
+  });
+
+  it('rejects with a transient error when its connection is terminated', async () => {
+    const result = runTransaction(database, (transaction) =>
+      transaction.execute('select pg_terminate_backend(pg_backend_pid())'),
+    );
+
+    await expect(result).rejects.toSatisfy(isTransientDatabaseError);
+  });
+
+  it('releases the connection when BEGIN fails', async () => {
+    pool.once('acquire', (client: pg.Client) => void client.end());
+
+    await expect(runTransaction(database, vi.fn())).rejects.toThrow('begin');
+    expect(pool.totalCount).toBe(pool.idleCount);
+  });
+});
