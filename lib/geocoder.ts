@@ -24,13 +24,8 @@ const STREET_LINE_START = /^(\d.*|apt|suite|unit)$/;
 /** Ranked results for a submitted postal code, city or address. Empty when `query` is not recognised. */
 export function geocodeQuery(query: string): GeocodeResult[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  const words = splitWords(query);
-
-  const cities = findCities(words);
-  if (cities.length > 0) return limitResults(cities.map(toCityResult));
-
-  const postalCodeResults = geocodePostalCode(words);
-  return limitResults(postalCodeResults.length > 0 ? postalCodeResults : findCitiesInAddress(query).map(toCityResult));
+  const cities = findCities(splitWords(query));
+  return limitResults(cities.length > 0 ? cities.map(toCityResult) : geocodeAddress(query));
 }
 
 /** Ranked results for text that is still being typed: `geocodeQuery`, plus completions of a name or code. */
@@ -48,7 +43,13 @@ export function suggestPlaces(query: string): GeocodeResult[] {
   ];
   const postalCodes = completePostalCodes(words, MAX_RESULT_COUNT);
   const suggestions = [...postalCodes.map(toPostalCodeResult), ...cities.map(toCityResult)];
-  return suggestions.length > 0 ? limitResults(suggestions) : geocodeQuery(query);
+  return limitResults(suggestions.length > 0 ? suggestions : geocodeAddress(query));
+}
+
+/** `address` is anything from a bare postal code to a whole shipping label. */
+function geocodeAddress(address: string): GeocodeResult[] {
+  const postalCodeResults = geocodePostalCode(splitWords(address));
+  return postalCodeResults.length > 0 ? postalCodeResults : findCitiesInAddress(address).map(toCityResult);
 }
 
 /** Returns the code alone if the other words agree with it, and adds the cities that they name if they do not. */

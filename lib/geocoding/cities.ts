@@ -2,9 +2,6 @@ import { findPlacesByKey, findPlacesByPrefix, type PlaceTable, type RankedPlace 
 import { getCountryNames, getRegionNames } from './regions';
 import { getCandidateCityKeys } from './words';
 
-/** Bounds the table scans for one query. No name in the table has more words. */
-const MAX_NAME_WORD_COUNT = 8;
-
 /** A city named by the first words of a query, and the remaining words joined without spaces. */
 type QualifiedCity = { city: RankedPlace; qualifier: string };
 
@@ -45,13 +42,19 @@ export function completeCities(words: string[], limit: number): RankedPlace[] {
   return sortByRank([...nameMatches, ...qualifierMatches.map(({ city }) => city)]);
 }
 
+/** Longest name first. */
 function listQualifiedCities(words: string[]): QualifiedCity[] {
   const candidates: QualifiedCity[] = [];
-  for (let wordCount = Math.min(words.length - 1, MAX_NAME_WORD_COUNT); wordCount > 0; wordCount--) {
+  for (let wordCount = 1; wordCount < words.length; wordCount++) {
     const qualifier = words.slice(wordCount).join('');
-    candidates.push(...findCitiesByName(words.slice(0, wordCount)).map((city) => ({ city, qualifier })));
+    candidates.unshift(...findCitiesByName(words.slice(0, wordCount)).map((city) => ({ city, qualifier })));
+    if (!isNamePrefix(words.slice(0, wordCount + 1))) break;
   }
   return candidates;
+}
+
+function isNamePrefix(words: string[]): boolean {
+  return getCandidateCityKeys(words).some((key) => findPlacesByPrefix(loadCityTable(), key, 1).length > 0);
 }
 
 /** Keeps minor cities only when nothing else matches. */
