@@ -1,5 +1,6 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { router } from 'expo-router';
 
 import { FakeMap } from '@/dev/FakeMap';
 import { FakePushGateway } from '@/dev/FakePushGateway';
@@ -28,7 +29,7 @@ beforeEach(() => {
 
 /** Starts the whole app against `server`. A second call in one test is a restart: only device storage survives. */
 export async function launchApp(server: FakeServer, { account, url = '/', services: overrides }: LaunchOptions = {}) {
-  cleanup();
+  await cleanupAsync();
   resetStores();
 
   if (account) {
@@ -53,5 +54,5 @@ export async function launchApp(server: FakeServer, { account, url = '/', servic
   });
   await settleScreen();
 
-  return { services, getPathname };
+  return { services, getPathname, canDismiss: router.canDismiss };
 }
