@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { MapLibreMap, type CameraOptions, type MapLibreEvent, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -17,6 +15,13 @@ import { PreviewMarker } from './PreviewMarker';
 
 /** MapLibre's zoom is for 512-point tiles, so it is one less than the app's. */
 const ZOOM_OFFSET = 1;
+
+/** The layout that MapLibre needs. Its stylesheet is not imported because `expo start --no-dev` drops CSS imports. */
+const MAP_CSS = `
+  .maplibregl-map { position: absolute; inset: 0; overflow: clip; isolation: isolate; }
+  .maplibregl-canvas-container { cursor: grab; user-select: none; }
+  .maplibregl-canvas, .maplibregl-marker { position: absolute; top: 0; left: 0; touch-action: none; }
+`;
 
 function toCameraOptions({ lat, lon, zoom }: MapCamera): CameraOptions {
   return { center: [lon, lat], zoom: zoom - ZOOM_OFFSET };
@@ -74,7 +79,8 @@ export function PreviewMap(props: MapRendererProps): ReactElement {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <div ref={containerRef} style={{ flex: 1, isolation: 'isolate' }} />
+      <style>{MAP_CSS}</style>
+      <div ref={containerRef} />
       {map && markers.map((marker) => <PreviewMarker key={marker.key} map={map} marker={marker} />)}
       {tileUrl ? (
         <MapboxAttribution bottomInset={bottomInset} />
