@@ -26,8 +26,11 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    // The preview map needs WebGL, which is software-rendered without a GPU.
-    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+    // The preview map needs WebGL, which is software-rendered without a GPU. Compositing that way is slow.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+    },
   },
   projects: [{ name: 'e2e', testIgnore: 'screenshots/*' }, ...screenshotProjects],
   webServer: [

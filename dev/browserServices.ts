@@ -1,5 +1,3 @@
-import './browser.css';
-
 import type { Services } from '@/services/context';
 import { copyText } from '@/store/deviceActions';
 import { showToast } from '@/store/toast';
