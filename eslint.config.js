@@ -80,5 +80,13 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  // The generators' packages are not part of `npm ci`, so their types may be absent.
+  { files: ['scripts/**'], extends: [typescriptConfigs.disableTypeChecked] },
+  {
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
 ]);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
@@ -9,7 +9,7 @@ type CardProps = ViewProps & { title?: string };
 
 export function Card({ title, style, children, ...viewProps }: CardProps): ReactElement {
   return (
-    <View style={[cardStyle, style]} {...viewProps}>
+    <View style={[styles.card, style]} {...viewProps}>
       {title !== undefined && (
         <AppText variant="label" role="heading">
           {title}
@@ -20,12 +20,16 @@ export function Card({ title, style, children, ...viewProps }: CardProps): React
   );
 }
 
-/** Exported for cards that are themselves a `Touchable`. */
-export const cardStyle: ViewStyle = {
-  gap: spacing.md,
-  padding: spacing.lg,
-  borderRadius: radii.card,
-  borderWidth: 1,
-  borderColor: colors.cardBorder,
-  backgroundColor: colors.cardBackground,
-};
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.cardBackground,
+  },
+});
+
+/** For cards that are themselves a `Touchable` or a gradient. */
+export const cardStyle: ViewStyle = styles.card;

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
 
-type FormLayoutProps = { children: ReactNode; footer: ReactNode };
+type FormLayoutProps = { children: ReactNode; footer?: ReactNode };
 
 /** Room below the caret for the rest of the field and its error. */
 const FOCUSED_FIELD_CLEARANCE = 56;
@@ -21,15 +21,17 @@ export function FormLayout({ children, footer }: FormLayoutProps): ReactElement 
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
-        contentContainerStyle={styles.fields}
+        contentContainerStyle={[styles.fields, !footer && { paddingBottom: insets.bottom + spacing.xl }]}
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ paddingBottom: insets.bottom }}>
-        <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-          {footer}
-        </View>
-      </KeyboardStickyView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ paddingBottom: insets.bottom }}>
+          <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
     </>
   );
 }

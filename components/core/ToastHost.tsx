@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, motion, radii, shadows, spacing, tones } from '@/constants/theme';
+import { colors, motion, radii, shadows, sizes, spacing, tones } from '@/constants/theme';
 import { hideToast, type ToastTone, useToastStore } from '@/store/toast';
 
 import { AppText } from './AppText';
@@ -23,7 +23,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return (
-    <View style={[styles.host, { top: insets.top + spacing.md }]}>
+    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
       {toast && (
         <Animated.View key={toast.message} entering={FadeInUp} exiting={FadeOutUp} style={styles.toast}>
           <Icon name={ICONS[toast.tone]} size={20} color={tones[toast.tone].foreground} />
@@ -39,19 +39,18 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
-    alignItems: 'center',
+    left: spacing.md,
+    right: spacing.md,
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
+    borderRadius: radii.notice,
     borderWidth: 1,
     borderColor: colors.raisedBorder,
     backgroundColor: colors.overlayBackground,
