@@ -1,10 +1,13 @@
 import type { Package } from '@/apis/generated';
 
+import { CARRIER_NAMES } from './carriers';
 import type { PendingPackage } from './pendingPackage';
 
 export type ListedPackage = Package | PendingPackage;
 export type ListedStatus = ListedPackage['status'];
 export type PackageSegment = 'awaiting' | 'history';
+
+export const SEGMENT_LABELS: Record<PackageSegment, string> = { awaiting: 'Awaiting pickup', history: 'Picked up' };
 
 const STATUS_RANKS: Record<ListedStatus, number> = {
   arrived: 0,
@@ -17,6 +20,10 @@ const STATUS_RANKS: Record<ListedStatus, number> = {
 
 export function isSavedPackage(listedPackage: ListedPackage): listedPackage is Package {
   return 'id' in listedPackage;
+}
+
+export function getPackageTitle({ nickname, carrier }: ListedPackage): string {
+  return nickname ?? (carrier === 'Other' ? 'Package' : `${CARRIER_NAMES[carrier]} package`);
 }
 
 export function getSegment({ status }: ListedPackage): PackageSegment {

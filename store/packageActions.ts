@@ -9,7 +9,8 @@ import { cachePackage, evictPackage, refreshPackages, usePackageStore } from './
 import { syncPackages } from './packageSync';
 import { updateSyncQueue, useSyncQueueStore } from './syncQueue';
 
-// Each action rejects if it cannot write the sync queue to storage.
+/** The text for a rejected action. An action rejects only if it cannot write the sync queue to storage. */
+export const STORAGE_FAILURE_MESSAGE = 'Couldn’t save on this phone. Free up some storage and try again.';
 
 export type PackageActionResult = { kind: 'saved' | 'queued' | 'duplicate' } | { kind: 'failed'; failure: ApiFailure };
 

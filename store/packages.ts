@@ -6,7 +6,7 @@ import { logFailure } from '@/services/errorLog';
 
 import { getPackageCache, type PackageSnapshot } from './storage/packageCache';
 
-type PackageState = PackageSnapshot & { ownerId: string | null; hasRefreshFailed: boolean };
+type PackageState = PackageSnapshot & { ownerId: string | null; isRefreshing: boolean; hasRefreshFailed: boolean };
 
 /** The signed-in user's packages as the server last reported them. */
 export const usePackageStore = create<PackageState>(() => ({
@@ -15,14 +15,15 @@ export const usePackageStore = create<PackageState>(() => ({
   locations: [],
   timezoneOffsets: {},
   updatedAt: null,
+  isRefreshing: false,
   hasRefreshFailed: false,
 }));
 
-let requestInFlight: Promise<unknown> | null = null;
+let latestRequest: Promise<unknown> | null = null;
 
-async function updateSnapshot(change: Partial<PackageState>): Promise<void> {
+async function updateSnapshot(change: Partial<PackageSnapshot>): Promise<void> {
   usePackageStore.setState(change);
-  const { ownerId, hasRefreshFailed, ...snapshot } = usePackageStore.getState();
+  const { ownerId, isRefreshing, hasRefreshFailed, ...snapshot } = usePackageStore.getState();
   if (ownerId) await getPackageCache(ownerId).write(snapshot).catch(logFailure('Caching packages'));
 }
 
@@ -33,30 +34,28 @@ export async function openPackages(userId: string): Promise<void> {
 
 export async function closePackages(): Promise<void> {
   const { ownerId } = usePackageStore.getState();
-  requestInFlight = null;
+  latestRequest = null;
   usePackageStore.setState(usePackageStore.getInitialState());
   if (ownerId) await getPackageCache(ownerId).remove().catch(logFailure('Removing cached packages'));
 }
 
 /** Of overlapping calls, only the latest applies its response. */
 export async function refreshPackages(): Promise<void> {
-  const { ownerId, updatedAt } = usePackageStore.getState();
-  if (!ownerId) return;
-  if (!updatedAt) usePackageStore.setState({ hasRefreshFailed: false });
+  if (!usePackageStore.getState().ownerId) return;
+  usePackageStore.setState({ isRefreshing: true });
 
   const request = fetchPackages();
-  requestInFlight = request;
+  latestRequest = request;
   const result = await request;
-  if (request !== requestInFlight) return;
-  requestInFlight = null;
+  if (request !== latestRequest) return;
 
-  if (result.ok) await updateSnapshot({ ...result.data, updatedAt: new Date().toISOString(), hasRefreshFailed: false });
-  else usePackageStore.setState({ hasRefreshFailed: true });
+  usePackageStore.setState({ isRefreshing: false, hasRefreshFailed: !result.ok });
+  if (result.ok) await updateSnapshot({ ...result.data, updatedAt: new Date().toISOString() });
 }
 
 async function replacePackage(packageId: string, replacements: Package[]): Promise<void> {
   // A list requested before this change would undo it.
-  if (requestInFlight) void refreshPackages();
+  if (usePackageStore.getState().isRefreshing) void refreshPackages();
 
   const otherPackages = usePackageStore.getState().packages.filter(({ id }) => id !== packageId);
   await updateSnapshot({ packages: [...replacements, ...otherPackages] });
