@@ -1,7 +1,8 @@
-import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { type ApiFailure, describeFailure } from '@/apis/failure';
+
+import { useExclusiveAction } from './useExclusiveAction';
 
 /**
  * Returns the form's submit function, which ignores calls while one is running. A failure that `submitValues` resolves
@@ -26,13 +27,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     if (failure) showFailure(failure);
   });
 
-  return async () => {
-    if (isSubmitting.current) return;
-    isSubmitting.current = true;
-    try {
-      await validateAndSubmit();
-    } finally {
-      isSubmitting.current = false;
-    }
-  };
+  const [submitForm] = useExclusiveAction(() => validateAndSubmit());
+
+  return submitForm;
 }

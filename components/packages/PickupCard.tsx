@@ -6,11 +6,12 @@ import { AppText, cardStyle } from '@/components/core';
 import { colors, gradients, radii, spacing } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { type ArrivedPackage, describeFeeTerms } from '@/lib/packageFees';
+import { spellOutCode } from '@/lib/spokenText';
 
 type PickupCardProps = { arrivedPackage: ArrivedPackage; today: string };
 
 export function PickupCard({ arrivedPackage, today }: PickupCardProps): ReactElement {
-  const digits = [...arrivedPackage.pickupCode];
+  const { pickupCode, feeDue, currency } = arrivedPackage;
 
   return (
     <LinearGradient colors={gradients.readyCard} style={[cardStyle, styles.card]}>
@@ -22,8 +23,8 @@ export function PickupCard({ arrivedPackage, today }: PickupCardProps): ReactEle
           Show this code at the counter
         </AppText>
       </View>
-      <View accessible aria-label={`Pickup code ${digits.join(' ')}`} style={styles.code}>
-        {digits.map((digit, index) => (
+      <View accessible aria-label={`Pickup code ${spellOutCode(pickupCode)}`} style={styles.code}>
+        {[...pickupCode].map((digit, index) => (
           <View key={index} style={styles.digit}>
             <AppText variant="code">{digit}</AppText>
           </View>
@@ -37,7 +38,7 @@ export function PickupCard({ arrivedPackage, today }: PickupCardProps): ReactEle
           </AppText>
         </View>
         <AppText variant="heading" color="money" isTabular>
-          {formatMoney(arrivedPackage.feeDue, arrivedPackage.currency)}
+          {formatMoney(feeDue, currency)}
         </AppText>
       </View>
     </LinearGradient>
