@@ -12,7 +12,7 @@ export default function PasswordResetRoute(): ReactElement {
   return (
     <AuthScreen
       title="Reset password"
-      subtitle="Choose a new password and confirm it with a code we email you. Your other devices will be signed out."
+      subtitle="We’ll email a code to confirm it’s you, then sign out your other devices."
       footer={<FormFooter control={form.control} label="Send code" onSubmit={submitForm} />}
     >
       <EmailField

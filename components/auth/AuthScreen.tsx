@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, FormLayout, NavigationBar, Screen } from '@/components/core';
 import { spacing } from '@/constants/theme';
 import { useSignedInRedirect } from '@/hooks/useSignedInRedirect';
+import { goBack } from '@/services/navigation';
 
 type AuthScreenProps = { title: string; subtitle: string; footer: ReactNode; children: ReactNode };
 
@@ -13,7 +14,7 @@ export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProp
 
   return (
     <Screen glowHeight={220}>
-      <NavigationBar />
+      <NavigationBar onBack={() => goBack('/welcome')} />
       <FormLayout footer={footer}>
         <View style={styles.header}>
           <AppText variant="title" role="heading">

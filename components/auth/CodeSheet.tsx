@@ -12,11 +12,14 @@ export function CodeSheet({ channel, prompt }: CodeSheetProps): ReactElement | n
 
   return (
     <BottomSheet isVisible title="Enter your code" onClose={prompt.closePrompt}>
-      <AppText variant="secondary">
-        {channel === 'sms'
-          ? `We texted 6 digits to ${prompt.recipientLabel}.`
-          : `We emailed ${prompt.recipientLabel}. Nothing yet? Check your spam folder.`}
-      </AppText>
+      {channel === 'sms' ? (
+        <AppText variant="secondary">We texted 6 digits to {prompt.recipientLabel}.</AppText>
+      ) : (
+        <AppText variant="secondary">
+          Check your inbox or spam folder at{'\n'}
+          <AppText variant="secondaryStrong">{prompt.recipientLabel}</AppText>
+        </AppText>
+      )}
       <CodeEntry prompt={prompt} />
     </BottomSheet>
   );

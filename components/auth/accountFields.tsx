@@ -13,7 +13,7 @@ export function NameField<Values extends FieldValues>(props: FieldProps<Values>)
       autoComplete="name"
       autoCorrect={false}
       submitBehavior="submit"
-      hint={<AppText variant="caption">As on your ID. It goes on your shipping address.</AppText>}
+      hint={<AppText variant="caption">As on your ID, for shipping labels.</AppText>}
       {...props}
     />
   );

@@ -10,7 +10,7 @@ type ChannelRowProps = {
   isOn: boolean;
   /** False when the server has no gateway for the channel. */
   isAvailable?: boolean;
-  /** Moves the toggle before `onChange` finishes. Pass false when a permission or a code must come first. */
+  /** Moves the toggle before `onChange` finishes. Pass false when the user has another step to complete. */
   isOptimistic?: boolean;
   onChange: (isOn: boolean) => Promise<unknown>;
   /** Rendered below the subtitle. */

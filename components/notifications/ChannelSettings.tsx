@@ -27,12 +27,11 @@ export function ChannelSettings({ user, prefs }: ChannelSettingsProps): ReactEle
     <>
       <RowGroup>
         <PushRow isOn={activeChannels.push} isAvailable={prefs.pushAvailable} />
-        <ChannelRow
-          channel="email"
-          subtitle={user.email}
-          isOn={activeChannels.email}
-          onChange={(isOn) => saveChannel('email', isOn)}
-        />
+        <ChannelRow channel="email" isOn={activeChannels.email} onChange={(isOn) => saveChannel('email', isOn)}>
+          <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </AppText>
+        </ChannelRow>
         <ChannelRow
           channel="sms"
           subtitle={user.phoneVerified ? formatPhone(user.phone ?? '') : 'Verify your number first'}

@@ -17,7 +17,7 @@ export function PushRow(props: PushRowProps): ReactElement {
   return (
     <ChannelRow
       channel="push"
-      subtitle={isDenied ? undefined : 'On your phone’s screen'}
+      subtitle={isDenied ? undefined : 'Instant app alerts'}
       isOptimistic={!isDenied}
       onChange={changePush}
       {...props}

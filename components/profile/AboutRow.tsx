@@ -9,7 +9,7 @@ export function AboutRow(): ReactElement {
     <ListRow
       leading={<IconTile icon="info" tone="neutral" />}
       title="About Holdpoint"
-      subtitle={`Version ${APP_VERSION} · Data credits`}
+      subtitle={`Version ${APP_VERSION}`}
       onPress={() => router.navigate('/settings/about')}
     />
   );

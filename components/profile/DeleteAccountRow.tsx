@@ -12,8 +12,8 @@ import { WaitingPackageRow } from './WaitingPackageRow';
 function describeDeletion(arrivedCount: number): string {
   if (arrivedCount === 0) return 'This can’t be undone, and your customer ID stops working for new orders.';
   return arrivedCount === 1
-    ? 'This can’t be undone. A package is still waiting for you, so note its code first.'
-    : `This can’t be undone. ${arrivedCount} packages are still waiting for you, so note their codes first.`;
+    ? 'A package is still waiting, so note its code. This can’t be undone.'
+    : `${arrivedCount} packages are still waiting, so note their codes. This can’t be undone.`;
 }
 
 export function DeleteAccountRow(): ReactElement {

@@ -33,10 +33,13 @@ export const accountRoutes: Routes = {
 
   'GET /prefs': defineSessionRoute(({ account }) => ({ status: 200, data: account.prefs })),
 
-  'PUT /prefs': defineSessionRoute<NotificationPrefsUpdate>((session, { body }) => {
+  'PUT /prefs': defineSessionRoute<NotificationPrefsUpdate>((session, { state, body }) => {
     const { pushToken = session.pushToken, pushPlatform, ...channels } = body;
     if (channels.sms && !session.account.user.phoneVerified) {
       return createErrorResponse(409, 'phone_not_verified', 'Verify your mobile number first.');
+    }
+    for (const otherSession of state.sessionsByToken.values()) {
+      if (otherSession.pushToken === pushToken) otherSession.pushToken = null;
     }
     session.pushToken = pushToken;
     return { status: 200, data: Object.assign(session.account.prefs, channels) };

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { PASSWORD, receiveCode } from './api';
 import { getButton } from './app';
 
-const AREA_CODES = [202, 206, 212, 303, 305, 312, 403, 415, 416, 503, 514, 604, 613, 617, 702, 713, 780, 902];
+const AREA_CODES = [202, 206, 212, 303, 305, 312, 403, 415, 416, 503, 514, 604, 617, 702, 713, 780, 902];
 
 /** Returns a fictional number in E.164. */
 export function generatePhone() {
