@@ -38,7 +38,7 @@ async function shutDownPool(workerPool: WorkerPool, logger: Logger): Promise<voi
   }
 }
 
-/** Resolves when `signal` aborts and the running jobs have ended, or at once when one of the pool's queries fails. */
+/** Runs one worker pool until `signal` aborts or one of the pool's own queries fails. */
 async function runPool(taskList: TaskList, { database, logger, signal }: RunnerContext): Promise<void> {
   const events = new EventEmitter() as WorkerEvents;
   const workerPool = runTaskList(
@@ -59,7 +59,13 @@ async function runPool(taskList: TaskList, { database, logger, signal }: RunnerC
     events.once('pool:gracefulShutdown', resolve);
     signal.addEventListener('abort', resolve, { signal: workerPool.abortSignal });
   });
+  if (!signal.aborted) {
+    logger.warn({ tasks: Object.keys(taskList) }, 'Worker pool failed; restarting it');
+    // Lets the pool's other queries fail first: graphile-worker prints a failure during shutdown with console.trace.
+    await sleep(RESTART_DELAY_MS);
+  }
   const shutdown = shutDownPool(workerPool, logger);
+  // After a failure, the next pool starts while this one finishes its running jobs.
   if (signal.aborted) await shutdown;
 }
 
@@ -75,7 +81,7 @@ export async function runJobs(taskList: TaskList, context: RunnerContext): Promi
       if (!signal.aborted) await runPool(taskList, context);
     } catch (error) {
       logger.warn({ error }, 'Worker pool cannot start');
+      await sleep(RESTART_DELAY_MS);
     }
-    if (!signal.aborted) await sleep(RESTART_DELAY_MS);
   }
 }

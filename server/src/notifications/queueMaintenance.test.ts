@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+
+import { createTestDatabase } from '../../tests/database.ts';
+import type { Database } from '../db/client.ts';
+import { deleteExhaustedJobs, releaseStaleLocks } from './queueMaintenance.ts';
+import { SEND_TIMEOUT_MS } from './senders.ts';
+
+/** graphile-worker has no function that locks a job as another process would have. */
+async function createDatabaseWithJob({ attempts = 1, lockAgeMs }: { attempts?: number; lockAgeMs?: number }) {
+  const { database } = await createTestDatabase();
+  const lockedAt = lockAgeMs === undefined ? null : new Date(Date.now() - lockAgeMs);
+  await database.execute(`select graphile_worker.add_job('package_email', max_attempts := 3)`);
+  await database.execute(sql`
+    update graphile_worker._private_jobs
+    set attempts = ${attempts}, locked_at = ${lockedAt}, locked_by = ${lockedAt && 'other-pool'}`);
+  return database;
+}
+
+async function listJobs(database: Database) {
+  return (await database.execute('select locked_by from graphile_worker.jobs')).rows;
+}
+
+it('releases a lock that is over a minute old', async () => {
+  const database = await createDatabaseWithJob({ lockAgeMs: 65_000 });
+
+  await releaseStaleLocks(database);
+
+  expect(await listJobs(database)).toEqual([{ locked_by: null }]);
+});
+
+it('keeps the lock of a send that runs until its timeout', async () => {
+  const database = await createDatabaseWithJob({ lockAgeMs: SEND_TIMEOUT_MS });
+
+  await releaseStaleLocks(database);
+
+  expect(await listJobs(database)).toEqual([{ locked_by: 'other-pool' }]);
+});
+
+it('deletes a job with no attempts left', async () => {
+  const database = await createDatabaseWithJob({ attempts: 3 });
+
+  await deleteExhaustedJobs(database);
+
+  expect(await listJobs(database)).toHaveLength(0);
+});
+
+it('keeps a job with an attempt left', async () => {
+  const database = await createDatabaseWithJob({ attempts: 2 });
+
+  await deleteExhaustedJobs(database);
+
+  expect(await listJobs(database)).toHaveLength(1);
+});
