@@ -32,8 +32,8 @@ function buildPermission(status: string, canAskAgain: boolean) {
   return { status, canAskAgain } as ExpoNotifications.NotificationPermissionsStatus;
 }
 
-function emitResponse(response: ExpoNotifications.NotificationResponse) {
-  Notifications.addNotificationResponseReceivedListener.mock.lastCall?.[0](response);
+async function emitResponse(response: ExpoNotifications.NotificationResponse) {
+  await Notifications.addNotificationResponseReceivedListener.mock.lastCall?.[0](response);
 }
 
 describe('permission', () => {
@@ -119,12 +119,20 @@ describe('foreground message', () => {
 });
 
 describe('tap', () => {
-  it('is reported once when a cold start delivers it twice', () => {
+  it('is reported when it launched the app', async () => {
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse());
+
+    const message = await new Promise((resolve) => createDevicePushGateway().onTap(resolve));
+
+    expect(message).toEqual({ packageId: 'p1' });
+  });
+
+  it('is reported once when a cold start delivers it twice', async () => {
     const handler = jest.fn();
     Notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse());
 
     createDevicePushGateway().onTap(handler);
-    emitResponse(buildResponse());
+    await emitResponse(buildResponse());
 
     expect(handler.mock.calls).toEqual([[{ packageId: 'p1' }]]);
   });
@@ -137,21 +145,32 @@ describe('tap', () => {
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
-  it('is reported for each notification about one package', () => {
+  it('is ignored when Android replays it in a new process', async () => {
+    createDevicePushGateway().onTap(jest.fn());
+    await emitResponse(buildResponse());
+    const handler = jest.fn();
+
+    createDevicePushGateway().onTap(handler);
+    await emitResponse(buildResponse());
+
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  it('is reported for each notification about one package', async () => {
     const handler = jest.fn();
     createDevicePushGateway().onTap(handler);
 
-    emitResponse(buildResponse({ packageId: 'p1' }, 'event1'));
-    emitResponse(buildResponse({ packageId: 'p1' }, 'event2'));
+    await emitResponse(buildResponse({ packageId: 'p1' }, 'event1'));
+    await emitResponse(buildResponse({ packageId: 'p1' }, 'event2'));
 
     expect(handler).toHaveBeenCalledTimes(2);
   });
 
-  it('is ignored without a package ID', () => {
+  it('is ignored without a package ID', async () => {
     const handler = jest.fn();
     createDevicePushGateway().onTap(handler);
 
-    emitResponse(buildResponse({}));
+    await emitResponse(buildResponse({}));
 
     expect(handler).not.toHaveBeenCalled();
   });

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { putPrefs } from '@/apis/prefs';
 
 import type { PushGateway, PushMessage, PushPermission, Unsubscribe } from '../pushGateway';
+import { recordTap } from './tappedNotifications';
 
 type MessageHandler = (message: PushMessage) => void;
 
@@ -55,24 +56,20 @@ function createUnsubscribe(subscription: Notifications.EventSubscription): Unsub
   return () => subscription.remove();
 }
 
-export function createDevicePushGateway(): PushGateway {
-  // On a cold start, one tap can be both the last response and a listener event.
-  const tappedNotificationIds = new Set<string>();
-
-  function onTap(handler: MessageHandler): Unsubscribe {
-    function handleResponse({ notification }: Notifications.NotificationResponse): void {
-      Notifications.clearLastNotificationResponse();
-      if (tappedNotificationIds.has(notification.request.identifier)) return;
-      tappedNotificationIds.add(notification.request.identifier);
-      forwardMessage(notification, handler);
-    }
-
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    const lastResponse = Notifications.getLastNotificationResponse();
-    if (lastResponse) handleResponse(lastResponse);
-    return createUnsubscribe(subscription);
+function onTap(handler: MessageHandler): Unsubscribe {
+  async function handleResponse({ notification }: Notifications.NotificationResponse): Promise<void> {
+    Notifications.clearLastNotificationResponse();
+    const isNewTap = await recordTap(notification.request.identifier);
+    if (isNewTap) forwardMessage(notification, handler);
   }
 
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const lastResponse = Notifications.getLastNotificationResponse();
+  if (lastResponse) void handleResponse(lastResponse);
+  return createUnsubscribe(subscription);
+}
+
+export function createDevicePushGateway(): PushGateway {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
