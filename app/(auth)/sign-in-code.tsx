@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmailField } from '@/components/auth/accountFields';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CodeSheet } from '@/components/auth/CodeSheet';
-import { FormFooter } from '@/components/auth/FormFooter';
+import { FormFooter } from '@/components/core';
 import { useCodeSignInForm } from '@/hooks/useAuthForms';
 
 export default function CodeSignInRoute(): ReactElement {

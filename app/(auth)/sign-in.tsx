@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { EmailField, PasswordField } from '@/components/auth/accountFields';
 import { AuthScreen } from '@/components/auth/AuthScreen';
-import { FormFooter } from '@/components/auth/FormFooter';
-import { Button } from '@/components/core';
+import { Button, FormFooter } from '@/components/core';
 import { spacing } from '@/constants/theme';
 import { useSignInForm } from '@/hooks/useAuthForms';
 import { useReturnParams } from '@/hooks/useSignedInRedirect';

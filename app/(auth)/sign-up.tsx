@@ -6,8 +6,7 @@ import { EmailField, NameField, NewPasswordField } from '@/components/auth/accou
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CodeSheet } from '@/components/auth/CodeSheet';
 import { CountryOptions } from '@/components/auth/CountryOptions';
-import { FormFooter } from '@/components/auth/FormFooter';
-import { Button, Field } from '@/components/core';
+import { Button, Field, FormFooter } from '@/components/core';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
 import { useSignUpForm } from '@/hooks/useAuthForms';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';

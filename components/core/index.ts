@@ -10,6 +10,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
 export { FieldMessage } from './FieldMessage';
+export { FormFooter } from './FormFooter';
 export { FormLayout } from './FormLayout';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';

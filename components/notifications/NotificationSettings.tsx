@@ -29,7 +29,7 @@ export function NotificationSettings({ user }: NotificationSettingsProps): React
   }
 
   return (
-    <FormLayout footer={null}>
+    <FormLayout>
       {hasRefreshFailed && updatedAt !== null && <OfflineBanner updatedAt={updatedAt} onRetry={refreshPrefs} />}
       <AppText variant="secondary">
         We tell you when a package arrives, is picked up or goes back to the sender.

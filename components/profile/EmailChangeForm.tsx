@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmailField, PasswordField } from '@/components/auth/accountFields';
 import { CodeSheet } from '@/components/auth/CodeSheet';
-import { FormFooter } from '@/components/auth/FormFooter';
-import { AppText, FormLayout } from '@/components/core';
+import { AppText, FormFooter, FormLayout } from '@/components/core';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
 import { useEmailChangeForm } from '@/hooks/useEmailChangeForm';
 

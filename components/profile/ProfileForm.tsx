@@ -5,8 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import type { User } from '@/apis/generated';
 import { NameField } from '@/components/auth/accountFields';
-import { FormFooter } from '@/components/auth/FormFooter';
-import { FormLayout } from '@/components/core';
+import { FormFooter, FormLayout } from '@/components/core';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';

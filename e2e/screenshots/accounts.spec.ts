@@ -99,10 +99,10 @@ test('profile as a guest', async ({ page }) => {
 });
 
 test('sign out with an unsynced package', async ({ page }) => {
-  await openApp(page, '/packages', await createCanadianUser());
-  await page.route(`${API_URL}/packages`, (route) =>
-    route.request().method() === 'POST' ? route.abort() : route.continue(),
-  );
+  await openApp(page, '/profile', await createCanadianUser());
+  await expect(getText(page, BORDER_LOCATION.name)).toBeVisible();
+  await blockApi(page);
+  await page.goto('/packages');
   await addTracking(page);
   await page.getByRole('tab', { name: 'Profile' }).click();
   await getButton(page, 'Sign out').click();

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
-import { Button, Notice } from '@/components/core';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 type FormFooterProps<Values extends FieldValues> = { control: Control<Values>; label: string; onSubmit: () => void };
 
