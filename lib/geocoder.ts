@@ -1,4 +1,4 @@
-import { completeCities, findCities, findCitiesByName, findCitiesByQualifiedName } from './geocoding/cities';
+import { findCities, isCityNamePrefix, suggestCities } from './geocoding/cities';
 import type { Place } from './geocoding/placeTable';
 import { completePostalCodes, findPostalCode } from './geocoding/postalCodes';
 import { getRegionNames } from './geocoding/regions';
@@ -16,9 +16,6 @@ export type GeocodeResult = {
 const MAX_RESULT_COUNT = 6;
 const MAX_QUERY_LENGTH = 200;
 
-/** Completions listed before exact names, so that "van" suggests Vancouver above Van, TX. */
-const LEADING_COMPLETION_COUNT = 3;
-
 const STREET_LINE_START = /^(\d.*|apt|suite|unit)$/;
 
 /** Ranked results for a submitted postal code, city or address. Empty when `query` is not recognised. */
@@ -33,14 +30,7 @@ export function suggestPlaces(query: string): GeocodeResult[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
   const words = splitWords(query);
 
-  // Twice the count, because a city and its aliases are separate rows.
-  const completions = completeCities(words, 2 * MAX_RESULT_COUNT);
-  const cities = [
-    ...findCitiesByQualifiedName(words),
-    ...completions.slice(0, LEADING_COMPLETION_COUNT),
-    ...findCitiesByName(words),
-    ...completions,
-  ];
+  const cities = suggestCities(words, MAX_RESULT_COUNT);
   const postalCodes = completePostalCodes(words, MAX_RESULT_COUNT);
   const suggestions = [...postalCodes.map(toPostalCodeResult), ...cities.map(toCityResult)];
   return limitResults(suggestions.length > 0 ? suggestions : geocodeAddress(query));
@@ -59,7 +49,7 @@ function geocodePostalCode(words: string[]): GeocodeResult[] {
   const { place, otherWords, mayBeHouseNumber } = match;
 
   // Letters alone are a code only if they can be nothing else: "KOA" is K0A, but "los" is not L0S.
-  if (!words.some(hasDigit) && completeCities(words, 1).length > 0) return [];
+  if (!words.some(hasDigit) && isCityNamePrefix(words)) return [];
 
   const cities = findCities(otherWords);
   const isConsistent = describesPlace(otherWords, place) || cities.some((city) => city.region === place.region);
