@@ -34,6 +34,7 @@ export function PreviewMap(props: MapRendererProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const [initialCamera] = useState(cameraTarget);
   const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [isDrawing, setIsDrawing] = useState(true);
 
   const handleMoveEnd = useEffectEvent(({ target }: MapLibreEvent) => {
     const { lat, lng } = target.getCenter().wrap();
@@ -63,6 +64,9 @@ export function PreviewMap(props: MapRendererProps): ReactElement {
     createdMap.touchZoomRotate.disableRotation();
     createdMap.keyboard.disableRotation();
     createdMap.on('styleimagemissing', () => createdMap.addImage(GRID_IMAGE_ID, createGridImage()));
+    createdMap.on('dataloading', () => setIsDrawing(true));
+    createdMap.on('movestart', () => setIsDrawing(true));
+    createdMap.on('idle', () => setIsDrawing(false));
     createdMap.on('moveend', (event) => handleMoveEnd(event));
     createdMap.on('click', (event) => handleClick(event));
     setMap(createdMap);
@@ -80,7 +84,7 @@ export function PreviewMap(props: MapRendererProps): ReactElement {
   return (
     <View style={StyleSheet.absoluteFill}>
       <style>{MAP_CSS}</style>
-      <div ref={containerRef} />
+      <div ref={containerRef} aria-busy={isDrawing} />
       {map && markers.map((marker) => <PreviewMarker key={marker.key} map={map} marker={marker} />)}
       {tileUrl ? (
         <MapboxAttribution bottomInset={bottomInset} />
