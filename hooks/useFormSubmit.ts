@@ -12,8 +12,6 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   submitValues: (values: Output) => Promise<ApiFailure | undefined>,
 ): () => Promise<void> {
-  const isSubmitting = useRef(false);
-
   function showFailure(failure: ApiFailure): void {
     const serverErrors = failure.kind === 'rejected' ? Object.entries(failure.error.fieldErrors ?? {}) : [];
     const fieldErrors = serverErrors.filter(([fieldName]) => fieldName in form.getValues());

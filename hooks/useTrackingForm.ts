@@ -20,8 +20,6 @@ export type TrackingFormControl = Control<TrackingFormValues, unknown, PackageDr
 type TrackingFormModel = {
   control: TrackingFormControl;
   discardGuard: DiscardGuard;
-  isSaving: boolean;
-  formError: string | undefined;
   submitForm: () => Promise<void>;
 };
 
@@ -40,8 +38,7 @@ export function useTrackingForm(editedPackage?: ListedPackage): TrackingFormMode
       locationId: editedPackage?.locationId ?? user?.defaultLocationId ?? '',
     },
   });
-  const { isDirty, isSubmitting, errors } = form.formState;
-  const discardGuard = useDiscardGuard(isDirty);
+  const discardGuard = useDiscardGuard(form.formState.isDirty);
 
   async function saveDraft(draft: PackageDraft): Promise<ApiFailure | undefined> {
     const result = await (editedPackage ? editPackage(editedPackage, draft) : addPackage(draft));
@@ -50,7 +47,7 @@ export function useTrackingForm(editedPackage?: ListedPackage): TrackingFormMode
     discardGuard.disableGuard();
     if (result.kind === 'duplicate') {
       showToast('You’re already tracking this package', 'info');
-      router.replace(`/package/${draft.trackingNumber}`);
+      router.replace(`/package/${result.trackingNumber}`);
       return;
     }
     playSuccessHaptic();
@@ -64,8 +61,6 @@ export function useTrackingForm(editedPackage?: ListedPackage): TrackingFormMode
   return {
     control: form.control,
     discardGuard,
-    isSaving: isSubmitting,
-    formError: errors.root?.message,
     submitForm: () => submitDraft().catch(() => form.setError('root', { message: STORAGE_FAILURE_MESSAGE })),
   };
 }

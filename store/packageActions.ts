@@ -12,7 +12,11 @@ import { updateSyncQueue, useSyncQueueStore } from './syncQueue';
 /** The text for a rejected action. An action rejects only if it cannot write the sync queue to storage. */
 export const STORAGE_FAILURE_MESSAGE = 'Couldn’t save on this phone. Free up some storage and try again.';
 
-export type PackageActionResult = { kind: 'saved' | 'queued' | 'duplicate' } | { kind: 'failed'; failure: ApiFailure };
+export type PackageActionResult =
+  | { kind: 'saved' | 'queued' }
+  /** `trackingNumber` is the existing package's. It differs from the draft's when that was a longer label barcode. */
+  | { kind: 'duplicate'; trackingNumber: string }
+  | { kind: 'failed'; failure: ApiFailure };
 
 function isListed(trackingNumber: string): boolean {
   const packages = [...usePackageStore.getState().packages, ...useSyncQueueStore.getState().pendingPackages];
@@ -32,15 +36,17 @@ function handleChangeFailure(failure: ApiFailure): PackageActionResult {
 
 export async function addPackage(draft: PackageDraft): Promise<PackageActionResult> {
   const isCancelled = useSyncQueueStore.getState().cancelledTrackingNumbers.includes(draft.trackingNumber);
-  if (!isCancelled && isListed(draft.trackingNumber)) return { kind: 'duplicate' };
+  if (!isCancelled && isListed(draft.trackingNumber))
+    return { kind: 'duplicate', trackingNumber: draft.trackingNumber };
 
   // A cancelled number goes through the queue, so that its deletion cannot follow its new creation.
   const canSend = !isCancelled && !useConnectivityStore.getState().isOffline;
   if (canSend) {
     const result = await postPackage(draft);
     if (result.ok) {
-      await cachePackage(result.data.savedPackage);
-      return { kind: result.data.isDuplicate ? 'duplicate' : 'saved' };
+      const { savedPackage, isDuplicate } = result.data;
+      await cachePackage(savedPackage);
+      return isDuplicate ? { kind: 'duplicate', trackingNumber: savedPackage.trackingNumber } : { kind: 'saved' };
     }
     const { failure } = result;
     if (failure.kind === 'rejected' || failure.kind === 'sessionEnded') return { kind: 'failed', failure };
@@ -51,7 +57,8 @@ export async function addPackage(draft: PackageDraft): Promise<PackageActionResu
 }
 
 async function editPendingPackage(trackingNumber: string, draft: PackageDraft): Promise<PackageActionResult> {
-  if (draft.trackingNumber !== trackingNumber && isListed(draft.trackingNumber)) return { kind: 'duplicate' };
+  if (draft.trackingNumber !== trackingNumber && isListed(draft.trackingNumber))
+    return { kind: 'duplicate', trackingNumber: draft.trackingNumber };
 
   await updateSyncQueue((queue) =>
     enqueueDraft(cancelDraft(queue, trackingNumber), { ...draft, wasSent: false }, new Date()),

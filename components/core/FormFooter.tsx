@@ -4,14 +4,18 @@ import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
-type FormFooterProps<Values extends FieldValues> = { control: Control<Values>; label: string; onSubmit: () => void };
+type FormFooterProps<Values extends FieldValues, Output> = {
+  control: Control<Values, unknown, Output>;
+  label: string;
+  onSubmit: () => void;
+};
 
 /** The submit button, below any failure that belongs to no field. */
-export function FormFooter<Values extends FieldValues>({
+export function FormFooter<Values extends FieldValues, Output>({
   control,
   label,
   onSubmit,
-}: FormFooterProps<Values>): ReactElement {
+}: FormFooterProps<Values, Output>): ReactElement {
   const { errors, isSubmitting } = useFormState({ control });
   const errorMessage = errors.root?.message;
 

@@ -7,7 +7,7 @@ import { Button, Card, ListRow } from '@/components/core';
 import { LocationIcon } from '@/components/locations/LocationIcon';
 import { OpenStateText } from '@/components/locations/OpenStateText';
 import { spacing } from '@/constants/theme';
-import { useDirections } from '@/hooks/useDirections';
+import { openDirections } from '@/store/deviceActions';
 
 type DestinationCardProps = { location: Location; subtitle?: string; onSharePickup?: () => void };
 
@@ -16,8 +16,6 @@ export function DestinationCard({
   subtitle = `${location.street}, ${location.city}`,
   onSharePickup,
 }: DestinationCardProps): ReactElement {
-  const openDirections = useDirections();
-
   return (
     <Card>
       <ListRow

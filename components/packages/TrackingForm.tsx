@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, FormLayout, FormTextField, Notice } from '@/components/core';
+import { FormFooter, FormLayout, FormTextField } from '@/components/core';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
 import { useTrackingForm } from '@/hooks/useTrackingForm';
 import { isBeforeArrival, isSavedPackage, type ListedPackage } from '@/lib/packageList';
@@ -13,17 +13,10 @@ import { TrackingNumberField } from './TrackingNumberField';
 type TrackingFormProps = { editedPackage?: ListedPackage };
 
 export function TrackingForm({ editedPackage }: TrackingFormProps): ReactElement {
-  const { control, discardGuard, isSaving, formError, submitForm } = useTrackingForm(editedPackage);
+  const { control, discardGuard, submitForm } = useTrackingForm(editedPackage);
 
   return (
-    <FormLayout
-      footer={
-        <>
-          {formError !== undefined && <Notice tone="danger" icon="error" message={formError} />}
-          <Button label="Save" isLoading={isSaving} onPress={submitForm} />
-        </>
-      }
-    >
+    <FormLayout footer={<FormFooter control={control} label="Save" onSubmit={submitForm} />}>
       <TrackingNumberField
         control={control}
         isReadOnly={editedPackage !== undefined && isSavedPackage(editedPackage)}

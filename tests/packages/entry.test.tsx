@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { createErrorResponse } from '@/dev/fakeServer/routing';
+
 import { BORDER_LOCATION, enterText, pressButton, pressControl, settleScreen } from '../support';
 import { addTracking, createShopper, launchAddTracking, launchPackages, TRACKING_NUMBER } from '../support/packages';
 
@@ -16,9 +18,14 @@ it('opens the first package when its number is added again without spaces', asyn
 
 it('opens the package that a 409 returns', async () => {
   const { server, account } = await launchPackages();
-  server.createPackage(account, { trackingNumber: TRACKING_NUMBER, nickname: 'Saved elsewhere' });
+  const existingPackage = server.createPackage(account, {
+    trackingNumber: '770000123455',
+    nickname: 'Saved elsewhere',
+  });
+  server.routes['POST /packages'] = () =>
+    createErrorResponse(409, 'duplicate_tracking_number', '', { existingPackage });
 
-  await addTracking();
+  await addTracking('1001900000000009823000770000123455');
 
   expect(screen.getByRole('heading', { name: 'Saved elsewhere' })).toBeOnTheScreen();
 });
