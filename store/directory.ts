@@ -4,7 +4,7 @@ import type { Directory } from '@/apis/generated';
 import { fetchDirectory } from '@/apis/locations';
 import { logFailure } from '@/services/errorLog';
 
-import { readDirectoryCache, writeDirectoryCache } from './storage/directoryCache';
+import { readDirectoryCache, writeDirectoryCache, writeDirectoryRevalidation } from './storage/directoryCache';
 
 type DirectoryState = {
   /** Null until the cache or the server has answered. Its identity changes only with its content. */
@@ -40,7 +40,10 @@ export async function refreshDirectory(): Promise<void> {
   }
   const updatedAt = new Date().toISOString();
   useDirectoryStore.setState({ ...result.data, updatedAt, hasRefreshFailed: false });
-  await writeDirectoryCache(result.data, updatedAt).catch(logFailure('Caching the directory'));
+  const cacheWrite = result.data
+    ? writeDirectoryCache(result.data, updatedAt)
+    : writeDirectoryRevalidation(etag, updatedAt);
+  await cacheWrite.catch(logFailure('Caching the directory'));
 }
 
 /** Shows the cached directory, then revalidates it. */
