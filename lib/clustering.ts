@@ -4,7 +4,7 @@ import type { Location } from '@/apis/generated';
 import type { Coordinates } from '@/lib/coordinates';
 import { getViewBounds, MAX_ZOOM, MIN_ZOOM, TILE_SIZE, type MapCamera, type ViewSize } from '@/lib/mapCamera';
 
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 64;
 /** Includes markers whose centre is outside the view but whose edge is inside. */
 const VIEW_MARGIN = 40;
 

@@ -24,8 +24,8 @@ describe('interval boundaries', () => {
   it.each([
     ['2027-01-11T13:59Z', 'closed'],
     ['2027-01-11T14:00Z', 'open'],
-    ['2027-01-11T20:59Z', 'open'],
-    ['2027-01-11T21:00Z', 'closing_soon'],
+    ['2027-01-11T21:00Z', 'open'],
+    ['2027-01-11T21:01Z', 'closing_soon'],
     ['2027-01-11T21:59:59Z', 'closing_soon'],
     ['2027-01-11T22:00Z', 'closed'],
   ])('09:00–17:00 in New York at %s is %s', (instant, expectedStatus) => {

@@ -70,7 +70,7 @@ export function getOpenState(schedule: Schedule, timezoneOffsets: TimezoneOffset
   if (remainingMinutes === 0) return { status: 'closed', nextOpening: findNextOpening(schedule, localTime) };
   if (remainingMinutes >= minutesInDay) return { status: 'open_all_day' };
   return {
-    status: remainingMinutes <= CLOSING_SOON_MINUTES ? 'closing_soon' : 'open',
+    status: remainingMinutes < CLOSING_SOON_MINUTES ? 'closing_soon' : 'open',
     closingTime: createLocalTime(localTime.epochMinutes + remainingMinutes).time,
   };
 }

@@ -4,6 +4,7 @@ import {
   describeOpenState,
   describeTodayHours,
   formatTimeOfDay,
+  formatUpcomingClosedDates,
   formatWeeklyHoursSummary,
 } from '@/lib/openingHoursText';
 import { getLocalTime } from '@/lib/timezoneOffsets';
@@ -89,5 +90,21 @@ describe('formatWeeklyHoursSummary', () => {
 
   it('names 00:00–24:00 as open 24 hours', () => {
     expect(formatWeeklyHoursSummary(buildHours(EVERY_DAY, '00:00-24:00'))).toEqual(['Mon–Sun Open 24 hours']);
+  });
+});
+
+describe('formatUpcomingClosedDates', () => {
+  it('omits past dates', () => {
+    expect(formatUpcomingClosedDates(['2027-01-01', '2027-01-11'], '2027-01-11')).toEqual(['Mon, Jan 11']);
+  });
+
+  it('joins consecutive dates given in any order', () => {
+    expect(formatUpcomingClosedDates(['2027-11-26', '2027-11-25'], '2027-01-11')).toEqual([
+      'Thu, Nov 25 – Fri, Nov 26',
+    ]);
+  });
+
+  it('adds the year to a date in another year', () => {
+    expect(formatUpcomingClosedDates(['2028-01-01'], '2027-01-11')).toEqual(['Sat, Jan 1, 2028']);
   });
 });

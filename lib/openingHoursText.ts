@@ -53,7 +53,7 @@ export function describeOpenState(openState: OpenState): OpenStateDescription {
 export function describeTodayHours(openState: OpenState, todayIntervals: HoursInterval[]): OpenStateDescription {
   const description = describeOpenState(openState);
   if (openState.status === 'open_all_day' || todayIntervals.length === 0) return description;
-  return { label: description.label, detail: `Today ${todayIntervals.map(formatInterval).join(', ')}` };
+  return { label: description.label, detail: `Today ${todayIntervals.map(formatInterval).join(',\n')}` };
 }
 
 /** Returns seven rows, starting today, with closed dates applied. */

@@ -1,6 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
+import type { Coordinates } from '@/lib/coordinates';
+import { buildDirectionsUrl } from '@/lib/directions';
 import { logFailure } from '@/services/errorLog';
 import { playSuccessHaptic } from '@/services/haptics';
 
@@ -21,4 +24,8 @@ export async function copyText(text: string, label: string): Promise<boolean> {
 /** Opens `url` in another app, or shows `failureMessage` as a toast. */
 export async function openExternalUrl(url: string, failureMessage: string): Promise<void> {
   await openURL(url).catch(() => showToast(failureMessage, 'danger'));
+}
+
+export function openDirections(destination: Coordinates): Promise<void> {
+  return openExternalUrl(buildDirectionsUrl(destination, Platform.OS), 'Couldn’t open your maps app.');
 }

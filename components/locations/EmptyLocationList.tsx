@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, ScreenScroll } from '@/components/core';
 import type { LocationListState } from '@/hooks/useLocationList';
@@ -16,7 +17,7 @@ export function EmptyLocationList({ list, filters, onChangeFilters }: EmptyLocat
   const clearFilters = (): void => onChangeFilters(NO_FILTERS);
 
   return (
-    <ScreenScroll>
+    <ScreenScroll contentContainerStyle={styles.content}>
       {list.widenRadius ? (
         <EmptyState
           icon="travel-explore"
@@ -38,3 +39,7 @@ export function EmptyLocationList({ list, filters, onChangeFilters }: EmptyLocat
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: 312, alignSelf: 'center' },
+});

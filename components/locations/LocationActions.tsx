@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/apis/generated';
 import { spacing } from '@/constants/theme';
-import { useDirections } from '@/hooks/useDirections';
 import { useLocationActions } from '@/hooks/useLocationActions';
+import { openDirections } from '@/store/deviceActions';
 
 import { ActionTile } from './ActionTile';
 
 type LocationActionsProps = { location: Location };
 
 export function LocationActions({ location }: LocationActionsProps): ReactElement {
-  const openDirections = useDirections();
   const { isDefault, isSavingDefault, setAsDefault, callLocation } = useLocationActions(location);
 
   return (

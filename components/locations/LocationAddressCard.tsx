@@ -19,7 +19,7 @@ export function LocationAddressCard({ location, onSignIn }: LocationAddressCardP
         <>
           <Divider />
           <AppText variant="secondary">
-            Sign in to get your shipping address. It includes a customer ID that tells the store a package is yours.
+            Sign in to get your shipping address. Its customer ID marks a package as yours.
           </AppText>
           <Button label="Sign in to ship here" onPress={onSignIn} />
         </>

@@ -34,7 +34,7 @@ export function LocationDetails({ location }: LocationDetailsProps): ReactElemen
           <Notice
             tone="warning"
             icon="info-outline"
-            message="This store no longer accepts new packages. You can still collect any that are waiting here."
+            message="This store no longer accepts new packages. You can still collect yours."
           />
         )}
         <LocationActions location={location} />

@@ -53,6 +53,6 @@ export function LocationListView({ finder }: LocationListViewProps): ReactElemen
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  content: { paddingLeft: spacing.screen, paddingRight: spacing.screen, paddingBottom: spacing.screen },
   header: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

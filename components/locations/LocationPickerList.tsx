@@ -53,7 +53,7 @@ export function LocationPickerList({ locations, selectedLocationId, onSelect }: 
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           style={styles.fill}
-          contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: insets.bottom + spacing.lg }}
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         />
       )}
     </KeyboardAvoidingView>

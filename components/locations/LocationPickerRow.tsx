@@ -39,5 +39,10 @@ export function LocationPickerRow({ location, isSelected, onSelect }: LocationPi
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.cardBorder },
+  row: {
+    marginHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.cardBorder,
+  },
 });

@@ -28,7 +28,7 @@ export function PositionFailureDialog({ failure, onRetry, onDismiss }: PositionF
       isVisible
       icon="location-off"
       title={title}
-      message={`${advice}, or search by postal code, ZIP or city.`}
+      message={`${advice}, or search by postal code or city.`}
       confirmLabel={isBlocked ? 'Open Settings' : 'Try again'}
       cancelLabel="Not now"
       onConfirm={isBlocked ? handleOpenSettings : onRetry}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, SearchField, Touchable, type IconName } from '@/components/core';
+import { AppText, Icon, SearchField, Touchable } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants/theme';
 import type { Finder } from '@/hooks/useFinder';
 
@@ -9,19 +9,9 @@ import { overlayStyle } from './overlayStyle';
 
 type SearchBarProps = { finder: Finder };
 
-type SideAction = { icon: IconName; label: string; onPress: () => void };
-
-function getSideAction({ search, hasMap, viewMode, setViewMode }: Finder): SideAction | null {
-  if (search.isEditing) return { icon: 'close', label: 'Cancel search', onPress: search.stopEditing };
-  if (!hasMap) return null;
-  return viewMode === 'map'
-    ? { icon: 'format-list-bulleted', label: 'Show list', onPress: () => setViewMode('list') }
-    : { icon: 'map', label: 'Show map', onPress: () => setViewMode('map') };
-}
-
 export function SearchBar({ finder }: SearchBarProps): ReactElement {
-  const { search } = finder;
-  const sideAction = getSideAction(finder);
+  const { search, hasMap, viewMode, setViewMode } = finder;
+  const otherViewMode = viewMode === 'map' ? 'list' : 'map';
 
   return (
     <View style={styles.bar}>
@@ -39,13 +29,20 @@ export function SearchBar({ finder }: SearchBarProps): ReactElement {
           onClear={search.clearSearch}
         />
       </View>
-      {sideAction && (
+      {search.isEditing && (
+        <Touchable accessibilityLabel="Cancel search" onPress={search.stopEditing} style={styles.sideButton}>
+          <AppText variant="secondaryStrong" color="textLink">
+            Cancel
+          </AppText>
+        </Touchable>
+      )}
+      {!search.isEditing && hasMap && (
         <Touchable
-          accessibilityLabel={sideAction.label}
-          onPress={sideAction.onPress}
+          accessibilityLabel={`Show ${otherViewMode}`}
+          onPress={() => setViewMode(otherViewMode)}
           style={[overlayStyle, styles.sideButton]}
         >
-          <Icon name={sideAction.icon} />
+          <Icon name={otherViewMode === 'map' ? 'map' : 'format-list-bulleted'} />
         </Touchable>
       )}
     </View>
@@ -56,7 +53,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   field: { flex: 1 },
   sideButton: {
-    width: sizes.control,
+    minWidth: sizes.control,
     height: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',

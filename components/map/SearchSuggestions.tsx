@@ -45,7 +45,7 @@ export function SearchSuggestions({ search, onLocate }: SearchSuggestionsProps):
       </View>
       {search.places.length === 0 && (
         <AppText variant="secondary" color="textMuted">
-          Enter a ZIP code like 10001, a postal code like V6B 1A1, or a city in the US or Canada.
+          Try a ZIP code like 10001, a postal code like V6B&nbsp;1A1, or a city in the US or Canada.
         </AppText>
       )}
     </KeyboardAwareScrollView>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { Location } from '@/apis/generated';
@@ -9,10 +9,13 @@ import { LowestPriceText } from '@/components/locations/LowestPriceText';
 import { OpenStateText } from '@/components/locations/OpenStateText';
 import { motion, radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useDirections } from '@/hooks/useDirections';
 import { useLocationSummary } from '@/hooks/useLocationSummary';
+import { openDirections } from '@/store/deviceActions';
 
 import { overlayStyle } from './overlayStyle';
+
+/** At a font scale of 1. The buttons stack when both do not fit. */
+const MIN_BUTTON_WIDTH = 120;
 
 const { damping, stiffness, mass } = motion.spring;
 const ENTERING_ANIMATION = FadeInDown.springify().damping(damping).stiffness(stiffness).mass(mass);
@@ -33,7 +36,11 @@ export function SelectedLocationCard({
   children,
 }: SelectedLocationCardProps): ReactElement {
   const { distance, lowestPrice, hasBorderBadge } = useLocationSummary(location);
-  const openDirections = useDirections();
+  const buttonStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
+    paddingHorizontal: spacing.xs,
+  };
   useAnnouncement(`${location.name} selected`);
 
   return (
@@ -62,9 +69,9 @@ export function SelectedLocationCard({
             icon="directions"
             variant="secondary"
             onPress={() => openDirections(location)}
-            style={styles.button}
+            style={buttonStyle}
           />
-          <Button label="Details" onPress={() => onOpenDetails(location)} style={styles.button} />
+          <Button label="Details" onPress={() => onOpenDetails(location)} style={buttonStyle} />
         </View>
         {children}
         <View style={styles.closeButton}>
@@ -83,6 +90,5 @@ const styles = StyleSheet.create({
   name: { marginRight: spacing.xxl, fontSize: 18, lineHeight: 23 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '42%' },
   closeButton: { position: 'absolute', top: 6, right: spacing.xs },
 });

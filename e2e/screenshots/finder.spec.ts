@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { AuthSession } from '@/apis/generated';
 
-import { createUser, STANDARD_LOCATION } from '../support/api';
+import { BORDER_LOCATION, createUser } from '../support/api';
 import { blockApi, getButton, getText, openApp, stallApi } from '../support/app';
 import {
   getClusters,
@@ -22,8 +22,13 @@ async function openMap(page: Page, session?: AuthSession) {
   await expect(getClusters(page).first()).toBeVisible();
 }
 
-async function captureMapAndList(page: Page, state: string) {
+async function captureMap(page: Page, state: string) {
+  await expect(page.locator('.maplibregl-map')).not.toHaveAttribute('aria-busy', 'true');
   await captureScreen(page, `map-${state}`);
+}
+
+async function captureMapAndList(page: Page, state: string) {
+  await captureMap(page, state);
   await getButton(page, 'Show list').click();
   await captureScreen(page, `list-${state}`);
 }
@@ -36,7 +41,7 @@ test('without an origin', async ({ page }) => {
 test('a US shopper selects a pin', async ({ page }) => {
   await openMap(page, await createUser());
   await submitSearch(page, '10001');
-  await getButton(page, /^Chelsea Print & Copy/).click();
+  await getButton(page, /^Northside Market/).click();
   await captureMapAndList(page, 'nearby');
 });
 
@@ -52,13 +57,13 @@ test('locations at the same coordinates', async ({ page }) => {
   await submitSearch(page, 'V6B');
   await getButton(page, 'Group of 2 locations').first().click();
   await expect(getText(page, '1 of 2 at this spot')).toBeVisible();
-  await captureScreen(page, 'map-same-coordinates');
+  await captureMap(page, 'same-coordinates');
 });
 
 test('long text', async ({ page }) => {
-  await overrideLocation(page, STANDARD_LOCATION.id, LONG_TEXT_FIELDS);
-  await openMap(page);
-  await submitSearch(page, '10001');
+  await overrideLocation(page, BORDER_LOCATION.id, LONG_TEXT_FIELDS);
+  await openMap(page, await createUser({ country: 'CA' }));
+  await submitSearch(page, '98230');
   await getButton(page, /^Papeterie/).click();
   await captureMapAndList(page, 'long-text');
 });
@@ -88,7 +93,7 @@ test('failed load', async ({ page }) => {
   await blockApi(page);
   await openApp(page, '/map');
   await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'map-error');
+  await captureMap(page, 'error');
 });
 
 test('offline', async ({ page }) => {
@@ -116,5 +121,16 @@ test('location permission denied', async ({ page }) => {
   await openMap(page);
   await getButton(page, 'Near me').click();
   await expect(getButton(page, 'Not now')).toBeVisible();
-  await captureScreen(page, 'map-permission-denied');
+  await captureMap(page, 'permission-denied');
+});
+
+test('location picker', async ({ page }) => {
+  await openApp(page, '/profile', await createUser({ country: 'CA' }));
+  await getButton(page, /^Default location/).click();
+  await page.getByRole('searchbox').fill('blaine');
+  await page.getByRole('radio', { name: BORDER_LOCATION.name }).click();
+  await getButton(page, `Default location, ${BORDER_LOCATION.name}`).click();
+  await captureScreen(page, 'picker');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'picker-empty');
 });

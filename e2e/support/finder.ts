@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Directory, Location } from '@/apis/generated';
 import { buildHours, EVERY_DAY } from '@/tests/support/locationBuilders';
 
 import { callApi } from './api';
+import { getButton } from './app';
 import { API_URL } from './environment';
 
 /** 5:20 PM in New York: some locations are open, some close soon and some have closed. */
@@ -40,4 +41,40 @@ export async function overrideLocation(page: Page, locationId: string, fields: P
     location.id === locationId ? { ...location, ...fields } : location,
   );
   await page.route(`${API_URL}/locations`, (route) => route.fulfill({ json: { ...directory, locations } }));
+}
+
+/** Presses the marker nearest the centre of the screen, which no control covers, until a location's card opens. */
+export async function pressClustersUntilPin(page: Page) {
+  const markers = getButton(page, /^Group of \d+ locations$|, (pickup|border) location$/);
+
+  await expect(async () => {
+    const distances = await markers.evaluateAll((elements) =>
+      elements.map((element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return Math.hypot(x + (width - innerWidth) / 2, y + (height - innerHeight) / 2);
+      }),
+    );
+    if (await getButton(page, 'Details').isHidden()) {
+      await markers.nth(distances.indexOf(Math.min(...distances))).click({ timeout: 5000 });
+    }
+    await expect(getButton(page, 'Details')).toBeVisible({ timeout: 1000 });
+  }).toPass({ intervals: [0] });
+}
+
+/** Returns the destination, as "lat,lon", of the maps URL that Directions opens, and cancels that navigation. */
+export async function pressDirections(page: Page) {
+  const openedUrls = await page.evaluateHandle(() => {
+    const urls: string[] = [];
+    navigation.addEventListener('navigate', (event) => {
+      if (event.destination.sameDocument) return;
+      event.preventDefault();
+      urls.push(event.destination.url);
+    });
+    return urls;
+  });
+
+  await getButton(page, 'Directions').click();
+  await expect.poll(() => openedUrls.jsonValue()).toHaveLength(1);
+  const [mapsUrl] = await openedUrls.jsonValue();
+  return new URL(mapsUrl!).searchParams.get('destination');
 }

@@ -2,9 +2,8 @@ import * as ExpoLocation from 'expo-location';
 import { Platform } from 'react-native';
 
 import { getPositionIfPermitted, requestPosition } from '@/services/device/position';
-import { mockPosition } from '@/tests/finder/positionMock';
+import { mockPosition } from '@/tests/support/position';
 
-jest.mock('expo-location');
 jest.useFakeTimers();
 
 const OTTAWA = { lat: 45.42, lon: -75.7 };

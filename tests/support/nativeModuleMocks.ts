@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { mockPosition } from './position';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -13,10 +15,12 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: jest.fn(() => false),
 }));
 jest.mock('expo-haptics');
+jest.mock('expo-location');
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true), getStringAsync: jest.fn() }));
 jest.mock('zustand', () => jest.requireActual('./resettableStores'));
 
 beforeEach(async () => {
   await AsyncStorage.clear();
   jest.clearAllMocks();
+  mockPosition({ permission: 'denied' });
 });

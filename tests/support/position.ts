@@ -3,7 +3,7 @@ import * as ExpoLocation from 'expo-location';
 import type { Coordinates } from '@/lib/coordinates';
 
 type PositionScenario = {
-  /** `grantable` is undetermined until the app asks, and then granted. */
+  /** `grantable` and `denied` are the user's answer when the app asks. */
   permission: 'granted' | 'grantable' | 'denied' | 'blocked';
   areServicesEnabled?: boolean;
   /** When absent, the request never settles. */
@@ -15,7 +15,6 @@ function buildPosition({ lat, lon }: Coordinates) {
   return { coords: { latitude: lat, longitude: lon } } as ExpoLocation.LocationObject;
 }
 
-/** Requires `jest.mock('expo-location')`. */
 export function mockPosition(scenario: PositionScenario) {
   const { permission, areServicesEnabled = true, currentPosition, lastKnownPosition } = scenario;
   const buildPermission = (granted: boolean) =>
@@ -23,9 +22,9 @@ export function mockPosition(scenario: PositionScenario) {
   const mockedLocation = jest.mocked(ExpoLocation);
 
   mockedLocation.getForegroundPermissionsAsync.mockResolvedValue(buildPermission(permission === 'granted'));
-  mockedLocation.requestForegroundPermissionsAsync
-    .mockClear()
-    .mockResolvedValue(buildPermission(permission === 'granted' || permission === 'grantable'));
+  mockedLocation.requestForegroundPermissionsAsync.mockResolvedValue(
+    buildPermission(permission === 'granted' || permission === 'grantable'),
+  );
   mockedLocation.hasServicesEnabledAsync.mockResolvedValue(areServicesEnabled);
   mockedLocation.getLastKnownPositionAsync.mockResolvedValue(
     lastKnownPosition ? buildPosition(lastKnownPosition) : null,
