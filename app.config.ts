@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'com.holdpoint.app';
+/** Both stores need a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const BACKGROUND_COLOR = '#0F131C';
 
 /** The configuration that the production and dev entries share. */
@@ -20,9 +22,14 @@ export function createBaseConfig(rootDirectory: string): ExpoConfig {
     userInterfaceStyle: 'dark',
     backgroundColor: BACKGROUND_COLOR,
     icon: `${imageDirectory}/icon.png`,
-    ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
       // The package cache holds pickup codes.
       allowBackup: false,
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
