@@ -33,7 +33,7 @@ export async function waitForDueJobs(server: TestServer) {
 export async function suspendFailedJobs(server: TestServer) {
   await waitForDueJobs(server);
   await server.database.execute(
-    `select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := 'infinity')`,
+    `select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := '2999-01-01')`,
   );
 }
 

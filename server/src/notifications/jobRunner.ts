@@ -1,13 +1,7 @@
-import { EventEmitter } from 'node:events';
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import {
-  Logger as JobQueueLogger,
-  runTaskList,
-  type TaskList,
-  type WorkerEvents,
-  type WorkerPool,
-} from 'graphile-worker';
+import { Logger as JobQueueLogger, runTaskList, type TaskList, type WorkerPool } from 'graphile-worker';
 
 import type { Database } from '../db/client.ts';
 import type { Logger } from '../logger.ts';
@@ -16,16 +10,34 @@ import { SEND_CONCURRENCY, SEND_TIMEOUT_MS } from './senders.ts';
 const RESTART_DELAY_MS = 1_000;
 const SHUTDOWN_TIMEOUT_MS = SEND_TIMEOUT_MS + 2_000;
 
+const POOL_PRESET: GraphileConfig.Preset = {
+  worker: {
+    concurrentJobs: SEND_CONCURRENCY,
+    // One query fetches for all idle workers. A fetched job is locked, so `ttl` counts towards the age of its lock.
+    localQueue: { size: SEND_CONCURRENCY, ttl: 5_000 },
+    // Without batching, a connection lost while a job's result is recorded is an unhandled rejection.
+    completeJobBatchDelay: 0,
+    failJobBatchDelay: 0,
+  },
+};
+
 interface RunnerContext {
   database: Database;
   logger: Logger;
   signal: AbortSignal;
 }
 
-/** graphile-worker's messages quote errors unredacted, so only the error itself is logged. */
-function createJobQueueLogger(logger: Logger): JobQueueLogger {
-  return new JobQueueLogger((scope) => (_level, _message, details) => {
-    if (details?.error) logger.warn({ ...scope, error: details.error }, 'Job queue error');
+/**
+ * Calls `onQueryError` when one of graphile-worker's own queries fails, which it reports only through its logger.
+ * Its messages quote errors unredacted, so only the error is logged. Tasks log their own failures.
+ */
+function createJobQueueLogger(logger: Logger, onQueryError: () => void): JobQueueLogger {
+  return new JobQueueLogger(() => (_level, _message, details) => {
+    const error = details?.error ?? details?.fatalError;
+    const isTaskFailure = details?.failure === true;
+    if (!error || isTaskFailure) return;
+    logger.warn({ error }, 'Worker pool failed');
+    onQueryError();
   });
 }
 
@@ -40,30 +52,14 @@ async function shutDownPool(workerPool: WorkerPool, logger: Logger): Promise<voi
 
 /** Runs one worker pool until `signal` aborts or one of the pool's own queries fails. */
 async function runPool(taskList: TaskList, { database, logger, signal }: RunnerContext): Promise<void> {
-  const events = new EventEmitter() as WorkerEvents;
-  const workerPool = runTaskList(
-    {
-      events,
-      concurrency: SEND_CONCURRENCY,
-      logger: createJobQueueLogger(logger),
-      noHandleSignals: true,
-      // Without batching, a connection lost while a job's result is recorded is an unhandled rejection.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    },
-    taskList,
-    database.$client,
-  );
+  const poolController = new AbortController();
+  const stopPool = (): void => poolController.abort();
+  signal.addEventListener('abort', stopPool);
+  const options = { preset: POOL_PRESET, noHandleSignals: true, logger: createJobQueueLogger(logger, stopPool) };
+  const workerPool = runTaskList(options, taskList, database.$client);
 
-  await new Promise<unknown>((resolve) => {
-    events.once('worker:getJob:error', resolve);
-    events.once('pool:gracefulShutdown', resolve);
-    signal.addEventListener('abort', resolve, { signal: workerPool.abortSignal });
-  });
-  if (!signal.aborted) {
-    logger.warn({ tasks: Object.keys(taskList) }, 'Worker pool failed; restarting it');
-    // Lets the pool's other queries fail first: graphile-worker prints a failure during shutdown with console.trace.
-    await sleep(RESTART_DELAY_MS);
-  }
+  await once(poolController.signal, 'abort');
+  signal.removeEventListener('abort', stopPool);
   const shutdown = shutDownPool(workerPool, logger);
   // After a failure, the next pool starts while this one finishes its running jobs.
   if (signal.aborted) await shutdown;
@@ -81,7 +77,7 @@ export async function runJobs(taskList: TaskList, context: RunnerContext): Promi
       if (!signal.aborted) await runPool(taskList, context);
     } catch (error) {
       logger.warn({ error }, 'Worker pool cannot start');
-      await sleep(RESTART_DELAY_MS);
     }
+    if (!signal.aborted) await sleep(RESTART_DELAY_MS);
   }
 }

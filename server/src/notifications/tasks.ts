@@ -28,8 +28,13 @@ export function createTaskLists({ database, secretKey, senders, logger }: TaskDe
         await handlers[name](payload as JobPayloads[Name]);
       } catch (error) {
         const isFinalAttempt = error instanceof PermanentDeliveryError || job.attempts >= job.max_attempts;
-        if (!isFinalAttempt) throw error;
-        logger.error({ error, task: name, jobId: job.id, attempt: job.attempts }, 'Message not delivered');
+        const details = { error, task: name, jobId: job.id, attempt: job.attempts };
+        if (isFinalAttempt) {
+          logger.error(details, 'Message not delivered');
+          return;
+        }
+        logger.warn(details, 'Message will be retried');
+        throw error;
       }
     };
   }

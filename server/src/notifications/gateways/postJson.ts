@@ -22,7 +22,9 @@ export async function postJson({ url, token, headers, body, timeoutMs }: Gateway
     headers: { 'Content-Type': 'application/json', ...(token ? { Authorization: `Bearer ${token}` } : {}), ...headers },
     body: JSON.stringify(body),
     // Following a 301 or 302 would turn the POST into a GET, whose 200 would pass for a delivery.
-    redirect: 'manual',
+    redirect: 'error',
+    // With this and no redirects, the Fetch standard skips cloning the request and its body.
+    window: null,
     signal: AbortSignal.timeout(timeoutMs),
   });
   const responseBody = await response.text();

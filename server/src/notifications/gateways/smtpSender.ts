@@ -48,6 +48,7 @@ export function createSmtpSender({ url, from, timeoutMs = SEND_TIMEOUT_MS }: Smt
           subject,
           text,
           html,
+          textEncoding: 'quoted-printable',
           messageId: deduplicationKey && `<${deduplicationKey}@notifications.holdpoint>`,
           headers: { 'Auto-Submitted': 'auto-generated' },
           signal: AbortSignal.timeout(timeoutMs),

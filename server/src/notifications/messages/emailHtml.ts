@@ -124,6 +124,6 @@ export function renderEmailHtml({ subject, heading, summary, code, sections, lin
         </table>
       </body>
     </html>`;
-  // `html` returns a promise only when it interpolates one.
-  return (document as HtmlEscapedString).toString();
+  // `html` returns a promise only when it interpolates one. The source's indentation is dropped.
+  return (document as HtmlEscapedString).toString().replace(/\n\s*/g, ' ');
 }
