@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 export type { Logger };
 
@@ -42,7 +42,12 @@ export function serializeError(error: unknown): SerializedError {
   };
 }
 
-/** Writes JSON lines to `destination` (default: stdout). Log an error under the key `error` to have it redacted. */
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: serializeError, err: serializeError } }, destination);
+/** Writes JSON lines to `stream` (default: stdout). Log an error under the key `error` to have it redacted. */
+export function createLogger(level: LevelWithSilent, stream?: DestinationStream): Logger {
+  return pino({ level, serializers: { error: serializeError, err: serializeError } }, stream);
+}
+
+/** Standard output without a system call per line. pino flushes it on exit; a SIGKILL loses the last 100 ms. */
+export function createBufferedStdout(): DestinationStream {
+  return destination({ sync: false, minLength: 8192, periodicFlush: 100 });
 }

@@ -3,7 +3,7 @@ import { startBackend } from './backend.ts';
 import { readConfig, type Config } from './config.ts';
 import { startHttpServer } from './http/httpServer.ts';
 import { exitWithError, stopOnSignal } from './lifecycle.ts';
-import { createLogger } from './logger.ts';
+import { createBufferedStdout, createLogger } from './logger.ts';
 import { createGorushSender } from './notifications/gateways/gorushSender.ts';
 import { createSmsGatewaySender } from './notifications/gateways/smsGatewaySender.ts';
 import { createSmtpSender } from './notifications/gateways/smtpSender.ts';
@@ -21,7 +21,7 @@ function createSmsSender({ SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN }: Config): SmsSen
 
 async function startServer(): Promise<void> {
   const config = readConfig(process.env);
-  const logger = createLogger(config.LOG_LEVEL);
+  const logger = createLogger(config.LOG_LEVEL, createBufferedStdout());
   const emailSender = createSmtpSender({ url: config.SMTP_URL, from: config.EMAIL_FROM });
   const backend = await startBackend({
     databaseUrl: config.DATABASE_URL,

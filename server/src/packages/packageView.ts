@@ -52,6 +52,28 @@ export const packageView = sql<PackageView>`json_build_object(
 )`;
 
 export function serializePackage(view: PackageView, now: Date): Package {
-  const { timezone, storageFeeAtPickup, ...publicFields } = view;
-  return { ...publicFields, ...calculateFees(view, now) };
+  const { feeDue, sizeFee, storageFee, feeDate } = calculateFees(view, now);
+  return {
+    id: view.id,
+    userId: view.userId,
+    trackingNumber: view.trackingNumber,
+    carrier: view.carrier,
+    nickname: view.nickname,
+    locationId: view.locationId,
+    status: view.status,
+    pickupCode: view.pickupCode,
+    currency: view.currency,
+    feeDue,
+    sizeFee,
+    storageFee,
+    feeDate,
+    dailyStorageFee: view.dailyStorageFee,
+    freeStorageEndDate: view.freeStorageEndDate,
+    holdEndDate: view.holdEndDate,
+    arrivedAt: view.arrivedAt,
+    pickedUpAt: view.pickedUpAt,
+    createdAt: view.createdAt,
+    updatedAt: view.updatedAt,
+    events: view.events,
+  };
 }
