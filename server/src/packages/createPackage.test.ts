@@ -100,6 +100,7 @@ describe('a duplicate tracking number', () => {
   it.each([
     ['9400 1000 0000 0000 1234 53', '9400100000000000123453'],
     ['770000123455', '1001900000000009823000770000123455'],
+    ['9205500000000000123458', '05500000000000123458'],
   ])('is detected between %s and %s', async (savedNumber, repeatedNumber) => {
     const user = await createUser(server);
     const existingPackage = await createPackage(user, { trackingNumber: savedNumber });
@@ -121,6 +122,13 @@ describe('a duplicate tracking number', () => {
     await updateLocation(server, newPackage.locationId, { active: false });
 
     expect((await postPackage(user, newPackage)).status).toBe(409);
+  });
+
+  it('is not a number that is merely part of a saved one', async () => {
+    const user = await createUser(server);
+    await createPackage(user, { trackingNumber: 'AB123456789' });
+
+    expect((await postPackage(user, { trackingNumber: '123456789' })).status).toBe(201);
   });
 
   it('is allowed for another user', async () => {

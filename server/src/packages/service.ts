@@ -1,12 +1,12 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { getFirstRow, runTransaction, type Database, type Transaction } from '../db/client.ts';
 import { packages, statusEvents, type PackageRow } from '../db/tables.ts';
 import { ApiError } from '../http/errors.ts';
-import { listScanCandidates } from '../tracking/trackingNumber.ts';
 import { lockUser } from '../users/queries.ts';
 import { assertLocationIsActive } from './destination.ts';
+import { lockMatchingPackage } from './matchingPackage.ts';
 import { packageView, serializePackage } from './packageView.ts';
 import type { NewPackage, Package, PackageUpdate } from './schemas.ts';
 
@@ -33,13 +33,14 @@ async function lockOwnPackage(transaction: Transaction, userId: string, packageI
   return row;
 }
 
-async function assertIsNotDuplicate(transaction: Transaction, userId: string, trackingNumber: string): Promise<void> {
-  const [duplicate] = await transaction
-    .select({ view: packageView })
-    .from(packages)
-    .where(and(eq(packages.userId, userId), inArray(packages.trackingNumber, listScanCandidates(trackingNumber))));
+async function assertIsNotDuplicate(
+  transaction: Transaction,
+  customerId: string,
+  trackingNumber: string,
+): Promise<void> {
+  const duplicate = await lockMatchingPackage(transaction, customerId, trackingNumber);
   if (duplicate) {
-    const existingPackage = serializePackage(duplicate.view, new Date());
+    const existingPackage = await getPackage(transaction, duplicate.id);
     throw new ApiError('duplicate_tracking_number', 'You’re already tracking this package.', { existingPackage });
   }
 }
@@ -61,7 +62,7 @@ export function createPackage(database: Database, userId: string, newPackage: Ne
   return runTransaction(database, async (transaction) => {
     const { customerId } = await lockUser(transaction, userId);
     // A duplicate is reported first, so the retry of a request whose response was lost never fails for another reason.
-    await assertIsNotDuplicate(transaction, userId, newPackage.trackingNumber);
+    await assertIsNotDuplicate(transaction, customerId, newPackage.trackingNumber);
     await assertLocationIsActive(transaction, newPackage.locationId, 'locationId');
     await assertIsBelowLimit(transaction, userId);
 

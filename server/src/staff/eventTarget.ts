@@ -1,9 +1,10 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { getFirstRow, type Transaction } from '../db/client.ts';
 import { packages, users, type PackageRow } from '../db/tables.ts';
 import { ApiError, createFieldError } from '../http/errors.ts';
 import { locations, type LocationRow } from '../locations/table.ts';
+import { lockMatchingPackage } from '../packages/matchingPackage.ts';
 import { isTransitionAllowed } from '../packages/status.ts';
 import { detectCarrier } from '../tracking/carrier.ts';
 import { listScanCandidates } from '../tracking/trackingNumber.ts';
@@ -61,14 +62,7 @@ export async function lockEventPackage(
     .from(users)
     .where(eq(users.customerId, customerId))
     .for('no key update');
-  const [row] = await transaction
-    .select()
-    .from(packages)
-    .where(
-      and(eq(packages.customerId, customerId), inArray(packages.trackingNumber, listScanCandidates(trackingNumber))),
-    )
-    .orderBy(packages.createdAt)
-    .for('update');
+  const row = await lockMatchingPackage(transaction, customerId, trackingNumber);
 
   if (event.status === 'arrived') {
     if (!user) throw createUnknownCustomerError(event);
