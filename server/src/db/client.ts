@@ -18,18 +18,27 @@ interface DatabaseOptions {
 }
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
 function createConnectionError(url: string, cause: unknown): OperatorError {
   const { message, code } = serializeError(cause);
+  const fix = code === UNKNOWN_DATABASE_SQLSTATE ? 'Create the database' : 'Start PostgreSQL';
   return new OperatorError(
     `Cannot connect to PostgreSQL at ${new URL(url).host} (${message || code}). ` +
-      'Start it, or set DATABASE_URL to its address: postgres://user:password@host:5432/holdpoint',
+      `${fix}, or set DATABASE_URL to its address and credentials: postgres://user:password@host:5432/holdpoint`,
   );
 }
 
 /** Opens a connection pool. Throws an `OperatorError` if the database at `url` does not answer. */
 export async function connectDatabase({ url, logger, poolSize }: DatabaseOptions): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without TCP keep-alive, a query to a host that has disappeared never fails.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+  });
   // A terminated connection emits 'error' on its client and, if idle, on the pool. Unhandled, either ends the process.
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'Database connection lost')));
   pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
