@@ -29,6 +29,11 @@ function throwFileError(error: Error): never {
   throw new OperatorError(`Cannot access the file: ${error.message}`);
 }
 
+// A reader such as `head` closes the pipe before the output ends.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') exitWithError(error);
+});
+
 const program = new Command('operator').description('Manages the Holdpoint database at DATABASE_URL.');
 
 program
