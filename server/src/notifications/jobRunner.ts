@@ -5,20 +5,20 @@ import { Logger as JobQueueLogger, runTaskList, type TaskList, type WorkerPool }
 
 import type { Database } from '../db/client.ts';
 import type { Logger } from '../logger.ts';
+import { createDrainLocalQueuePlugin } from './localQueuePlugin.ts';
 import { SEND_CONCURRENCY, SEND_TIMEOUT_MS } from './senders.ts';
 
 const RESTART_DELAY_MS = 1_000;
-const SHUTDOWN_TIMEOUT_MS = SEND_TIMEOUT_MS + 2_000;
+const LOCAL_QUEUE_TTL_MS = 2_000;
+const SHUTDOWN_TIMEOUT_MS = LOCAL_QUEUE_TTL_MS + SEND_TIMEOUT_MS + 2_000;
 
-const POOL_PRESET: GraphileConfig.Preset = {
-  worker: {
-    concurrentJobs: SEND_CONCURRENCY,
-    // One query fetches for all idle workers. A fetched job is locked, so `ttl` counts towards the age of its lock.
-    localQueue: { size: SEND_CONCURRENCY, ttl: 5_000 },
-    // Without batching, a connection lost while a job's result is recorded is an unhandled rejection.
-    completeJobBatchDelay: 0,
-    failJobBatchDelay: 0,
-  },
+const POOL_OPTIONS: GraphileConfig.WorkerOptions = {
+  concurrentJobs: SEND_CONCURRENCY,
+  // One query fetches for all idle workers. A fetched job is locked, so `ttl` counts towards the age of its lock.
+  localQueue: { size: SEND_CONCURRENCY, ttl: LOCAL_QUEUE_TTL_MS },
+  // Without batching, a connection lost while a job's result is recorded is an unhandled rejection.
+  completeJobBatchDelay: 0,
+  failJobBatchDelay: 0,
 };
 
 interface RunnerContext {
@@ -55,7 +55,8 @@ async function runPool(taskList: TaskList, { database, logger, signal }: RunnerC
   const poolController = new AbortController();
   const stopPool = (): void => poolController.abort();
   signal.addEventListener('abort', stopPool);
-  const options = { preset: POOL_PRESET, noHandleSignals: true, logger: createJobQueueLogger(logger, stopPool) };
+  const preset = { worker: POOL_OPTIONS, plugins: [createDrainLocalQueuePlugin()] };
+  const options = { preset, noHandleSignals: true, logger: createJobQueueLogger(logger, stopPool) };
   const workerPool = runTaskList(options, taskList, database.$client);
 
   await once(poolController.signal, 'abort');

@@ -65,6 +65,18 @@ it('finishes a send in progress before stopping, so that a restart does not repe
   expect(senders.email.send).toHaveBeenCalledOnce();
 });
 
+it('stops cleanly while fetched jobs wait for a free worker', async () => {
+  const unblock = blockEmailSender();
+  const jobCount = SEND_CONCURRENCY + 1;
+  for (let index = 0; index < jobCount; index++) await enqueueEmail();
+  await vi.waitUntil(async () => (await countJobs(server, 'locked_at is not null')) === jobCount, { timeout: 15_000 });
+
+  setTimeout(unblock, 200);
+  await server.restart();
+
+  expect(server.logLines.join()).not.toContain('did not shut down cleanly');
+});
+
 describe('a failed send', () => {
   it('waits longer after each transient failure', async () => {
     senders.email.send.mockRejectedValue(new Error('SMTP unavailable'));
