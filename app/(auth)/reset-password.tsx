@@ -15,13 +15,7 @@ export default function PasswordResetRoute(): ReactElement {
       subtitle="We’ll email a code to confirm it’s you, then sign out your other devices."
       footer={<FormFooter control={form.control} label="Send code" onSubmit={submitForm} />}
     >
-      <EmailField
-        control={form.control}
-        name="email"
-        label="Email"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={form.control} name="email" label="Email" onSubmitEditing={() => form.setFocus('password')} />
       <NewPasswordField
         control={form.control}
         name="password"

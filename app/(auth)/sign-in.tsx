@@ -20,16 +20,10 @@ export default function SignInRoute(): ReactElement {
   return (
     <AuthScreen
       title="Welcome back"
-      subtitle="Sign in to see your packages and pickup codes."
+      subtitle="Sign in to see your packages."
       footer={<FormFooter control={form.control} label="Sign in" onSubmit={submitForm} />}
     >
-      <EmailField
-        control={form.control}
-        name="email"
-        label="Email"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={form.control} name="email" label="Email" onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField
         control={form.control}
         name="password"

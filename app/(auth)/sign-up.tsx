@@ -33,13 +33,7 @@ export default function SignUpRoute(): ReactElement {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('email')}
       />
-      <EmailField
-        control={control}
-        name="email"
-        label="Email"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <EmailField control={control} name="email" label="Email" onSubmitEditing={() => setFocus('password')} />
       <NewPasswordField control={control} name="password" label="Password" returnKeyType="done" />
       <Field label="Country">
         <Controller

@@ -1,4 +1,4 @@
-import { type ReactElement, type RefObject, useRef } from 'react';
+import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
 import { StyleSheet, type TextInputChangeEvent, type TextInputKeyPressEvent } from 'react-native';
 import OTPTextInput from 'react-native-otp-textinput';
 
@@ -13,8 +13,19 @@ type CodeInputProps = {
   onComplete: (code: string) => void;
 };
 
+/** Longer than a sheet's entrance. `autoFocus` fires while the sheet cannot take focus yet. */
+const FOCUS_DELAY_MS = 350;
+
 export function CodeInput({ inputRef, isInvalid, onChange, onComplete }: CodeInputProps): ReactElement {
   const joinedText = useRef('');
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      // `clear` is the library's only method that focuses the first cell.
+      if (joinedText.current === '') inputRef.current?.clear();
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [inputRef]);
 
   function fillCells(code: string): void {
     inputRef.current?.setValue(code);
@@ -49,7 +60,6 @@ export function CodeInput({ inputRef, isInvalid, onChange, onComplete }: CodeInp
     <OTPTextInput
       ref={inputRef}
       inputCount={CODE_LENGTH}
-      autoFocus
       aria-label="Verification code"
       keyboardType="number-pad"
       keyboardAppearance="dark"

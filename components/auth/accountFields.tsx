@@ -28,6 +28,7 @@ export function EmailField<Values extends FieldValues>(props: FieldProps<Values>
       autoCorrect={false}
       // iOS saves and offers a password only beside a `username` field.
       textContentType="username"
+      returnKeyType="next"
       submitBehavior="submit"
       placeholder="name@example.com"
       {...props}

@@ -21,7 +21,6 @@ export function EmailChangeForm({ currentEmail }: EmailChangeFormProps): ReactEl
         control={form.control}
         name="email"
         label="New email"
-        returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     borderColor: colors.raisedBorder,
     backgroundColor: colors.cardBackground,
   },
-  email: { flex: 1, marginLeft: 6 },
+  email: { flex: 1, marginHorizontal: 6 },
 });

@@ -11,18 +11,10 @@ import {
   submitSignInForm,
   submitWithCode,
 } from '../support/accounts';
-import {
-  BORDER_LOCATION,
-  callApi,
-  createPackage,
-  createUser,
-  generateEmail,
-  receiveCode,
-  sendStaffEvent,
-  TRACKING_NUMBER,
-} from '../support/api';
+import { BORDER_LOCATION, createPackage, createUser, generateEmail, receiveCode, sendStaffEvent } from '../support/api';
 import { blockApi, getButton, getText, openApp, stallApi } from '../support/app';
 import { API_URL } from '../support/environment';
+import { addTracking, createShopper } from '../support/packages';
 import { captureScreen, test } from '../support/screenshots';
 
 const LONG_NAME = 'Marie-Ève Alexandrina de la Rochefoucauld-Wolfeschlegelsteinhausen';
@@ -32,16 +24,8 @@ async function captureWithText(page: Page, text: string | RegExp, name: string) 
   await captureScreen(page, name);
 }
 
-async function createCanadianUser() {
-  const session = await createUser({ country: 'CA' });
-  await callApi('PATCH /me', { defaultLocationId: BORDER_LOCATION.id }, session.token);
-  return { ...session, user: { ...session.user, defaultLocationId: BORDER_LOCATION.id } };
-}
-
-async function addTracking(page: Page) {
-  await getButton(page, 'Add tracking').first().click();
-  await getField(page, 'Tracking number').fill(TRACKING_NUMBER);
-  await getButton(page, 'Save').click();
+function createCanadianUser() {
+  return createShopper(BORDER_LOCATION.id, { country: 'CA' });
 }
 
 test('welcome', async ({ page }) => {
@@ -153,7 +137,7 @@ test('push denied and phone verification', async ({ page }) => {
   await getField(page, 'Mobile number').fill('(250) 555-0142');
   await captureWithText(page, 'Off in system settings.', 'notifications-push-denied');
   await getButton(page, 'Verify').click();
-  await getField(page, 'Verification code').first().click();
+  await expect(getField(page, 'Verification code').first()).toBeFocused();
   await page.keyboard.type('730');
   await captureWithText(page, 'Enter your code', 'notifications-phone-code');
 });
