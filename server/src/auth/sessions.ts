@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context, MiddlewareHandler } from 'hono';
 
 import { computeSha256, generateToken } from '../crypto.ts';
-import type { Database, Executor } from '../db/client.ts';
+import { defineStatement, type Database, type Executor } from '../db/client.ts';
 import { sessions } from '../db/tables.ts';
 import { createUnauthorizedError } from '../http/errors.ts';
 import { DAY_MS } from '../time.ts';
@@ -17,6 +17,13 @@ export interface Session {
 }
 
 export type SessionMiddleware = MiddlewareHandler<{ Variables: { session: Session } }>;
+
+const selectSession = defineStatement('select_session', (executor) =>
+  executor
+    .select({ id: sessions.id, userId: sessions.userId, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
 
 export function getBearerToken(context: Context): string | undefined {
   return /^Bearer +(\S+)$/i.exec(context.req.header('Authorization') ?? '')?.[1];
@@ -40,16 +47,10 @@ export async function deleteUserSessions(executor: Executor, userId: string): Pr
 
 /** Sets the `session` variable from the bearer token, or throws `unauthorized`. */
 export function createSessionMiddleware(database: Database): SessionMiddleware {
-  const selectSession = database
-    .select({ id: sessions.id, userId: sessions.userId, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session');
-
   return async (context, next) => {
     const token = getBearerToken(context);
     if (token === undefined) throw createUnauthorizedError();
-    const [session] = await selectSession.execute({ tokenHash: computeSha256(token) });
+    const [session] = await selectSession(database, { tokenHash: computeSha256(token) });
     if (!session || session.expiresAt.getTime() <= Date.now()) throw createUnauthorizedError();
 
     const renewedExpiry = Date.now() + SESSION_LIFETIME_MS;

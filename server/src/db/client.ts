@@ -17,8 +17,16 @@ interface DatabaseOptions {
   poolSize: number;
 }
 
+type PlaceholderValues = Record<string, unknown>;
+
+interface PreparedStatement<Result> {
+  execute: (values: PlaceholderValues) => Promise<Result>;
+}
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
+
+const clientsByTransaction = new WeakMap<Executor, pg.PoolClient>();
 
 function createConnectionError(url: string, cause: unknown): OperatorError {
   const { message, code } = serializeError(cause);
@@ -75,10 +83,30 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client).transaction(callback);
+    return await drizzle(client).transaction((transaction) => {
+      clientsByTransaction.set(transaction, client);
+      return callback(transaction);
+    });
   } finally {
     client.release();
   }
+}
+
+/**
+ * Returns a function that runs the query as a prepared statement, also inside a transaction. drizzle binds a
+ * statement to the pool or client that built it, so one is kept for each.
+ */
+export function defineStatement<Result>(
+  name: string,
+  buildQuery: (executor: Executor) => { prepare: (name: string) => PreparedStatement<Result> },
+): (executor: Executor, values: PlaceholderValues) => Promise<Result> {
+  const statements = new WeakMap<Executor | pg.PoolClient, PreparedStatement<Result>>();
+  return (executor, values) => {
+    const cacheKey = clientsByTransaction.get(executor) ?? executor;
+    const statement = statements.get(cacheKey) ?? buildQuery(executor).prepare(name);
+    statements.set(cacheKey, statement);
+    return statement.execute(values);
+  };
 }
 
 /** Waits until no other transaction holds the lock on `key`, then holds it until `transaction` ends. */

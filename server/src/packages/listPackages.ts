@@ -1,25 +1,23 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
+import { defineStatement } from '../db/client.ts';
 import { packages } from '../db/tables.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { packageView, serializePackage } from './packageView.ts';
 import type { PackageList } from './schemas.ts';
 
-type ListPackages = (userId: string) => Promise<PackageList>;
-
-/** The most frequent request: one prepared statement, with the locations read from memory. */
-export function prepareListPackages({ database, directoryCache }: Dependencies): ListPackages {
-  const selectPackages = database
+const selectPackages = defineStatement('select_packages', (executor) =>
+  executor
     .select({ view: packageView })
     .from(packages)
     .where(eq(packages.userId, sql.placeholder('userId')))
-    .orderBy(desc(packages.updatedAt), packages.id)
-    .prepare('select_packages');
+    .orderBy(desc(packages.updatedAt), packages.id),
+);
 
-  return async (userId) => {
-    const rows = await selectPackages.execute({ userId });
-    const directory = await directoryCache.getLocations(rows.map(({ view }) => view.locationId));
-    const now = new Date();
-    return { packages: rows.map(({ view }) => serializePackage(view, now)), ...directory };
-  };
+/** The most frequent request: one prepared statement, with the locations read from memory. */
+export async function listPackages({ database, directoryCache }: Dependencies, userId: string): Promise<PackageList> {
+  const rows = await selectPackages(database, { userId });
+  const directory = await directoryCache.getLocations(rows.map(({ view }) => view.locationId));
+  const now = new Date();
+  return { packages: rows.map(({ view }) => serializePackage(view, now)), ...directory };
 }

@@ -2,17 +2,16 @@ import { createSessionMiddleware } from '../auth/sessions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { createRouter, type Router } from '../http/router.ts';
 import { createPackageRoute, deletePackageRoute, listPackagesRoute, updatePackageRoute } from './contract.ts';
-import { prepareListPackages } from './listPackages.ts';
+import { listPackages } from './listPackages.ts';
 import { createPackage, deletePackage, updatePackage } from './service.ts';
 
 export function createPackageRoutes(dependencies: Dependencies): Router {
   const { database } = dependencies;
-  const listPackages = prepareListPackages(dependencies);
   const requireSession = createSessionMiddleware(database);
   const router = createRouter();
 
   router.openapi({ ...listPackagesRoute, middleware: requireSession }, async (context) => {
-    return context.json(await listPackages(context.get('session').userId), 200);
+    return context.json(await listPackages(dependencies, context.get('session').userId), 200);
   });
 
   router.openapi({ ...createPackageRoute, middleware: requireSession }, async (context) => {

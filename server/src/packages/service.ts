@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { getFirstRow, runTransaction, type Database, type Transaction } from '../db/client.ts';
@@ -93,7 +93,7 @@ export function updatePackage(
     }
     await transaction
       .update(packages)
-      .set({ ...update, updatedAt: new Date() })
+      .set({ ...update, updatedAt: sql`now()` })
       .where(eq(packages.id, packageId));
     return getPackage(transaction, packageId);
   });

@@ -1,17 +1,16 @@
-import { eq } from 'drizzle-orm';
-
 import { getFirstRow, type Transaction } from '../db/client.ts';
-import { packages, users, type PackageRow } from '../db/tables.ts';
+import type { PackageRow } from '../db/tables.ts';
 import { ApiError, createFieldError } from '../http/errors.ts';
-import { locations, type LocationRow } from '../locations/table.ts';
+import type { LocationRow } from '../locations/table.ts';
 import { lockMatchingPackage } from '../packages/matchingPackage.ts';
 import { isTransitionAllowed } from '../packages/status.ts';
 import { detectCarrier } from '../tracking/carrier.ts';
 import { listScanCandidates } from '../tracking/trackingNumber.ts';
+import { insertPackage, lockCustomer, selectLocation } from './eventStatements.ts';
 import type { StaffEvent } from './schemas.ts';
 
 export async function getEventLocation(transaction: Transaction, { locationId }: StaffEvent): Promise<LocationRow> {
-  const [location] = await transaction.select().from(locations).where(eq(locations.id, locationId));
+  const [location] = await selectLocation(transaction, { locationId });
   if (!location) throw createFieldError('locationId', `No location has the ID ${locationId}.`);
   return location;
 }
@@ -44,7 +43,7 @@ async function insertUnsavedPackage(transaction: Transaction, userId: string, ev
   const { customerId, locationId } = event;
   const [trackingNumber] = listScanCandidates(event.trackingNumber);
   const values = { userId, customerId, locationId, trackingNumber, carrier: detectCarrier(event.trackingNumber) };
-  return getFirstRow(await transaction.insert(packages).values(values).returning());
+  return getFirstRow(await insertPackage(transaction, values));
 }
 
 /**
@@ -57,11 +56,7 @@ export async function lockEventPackage(
   location: LocationRow,
 ): Promise<PackageRow> {
   const { customerId, trackingNumber } = event;
-  const [user] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.customerId, customerId))
-    .for('no key update');
+  const [user] = await lockCustomer(transaction, { customerId });
   const row = await lockMatchingPackage(transaction, customerId, trackingNumber);
 
   if (event.status === 'arrived') {

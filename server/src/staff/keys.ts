@@ -3,7 +3,7 @@ import type { MiddlewareHandler } from 'hono';
 
 import { getBearerToken } from '../auth/sessions.ts';
 import { computeSha256, generateToken } from '../crypto.ts';
-import type { Executor } from '../db/client.ts';
+import { defineStatement, type Executor } from '../db/client.ts';
 import { staffKeys } from '../db/tables.ts';
 import { ApiError } from '../http/errors.ts';
 import { locations } from '../locations/table.ts';
@@ -13,6 +13,13 @@ const KEY_PREFIX = 'hpk_';
 const KEY_ID_LENGTH = 12;
 
 export type StaffKey = typeof staffKeys.$inferSelect;
+
+const selectActiveKey = defineStatement('select_staff_key', (executor) =>
+  executor
+    .select()
+    .from(staffKeys)
+    .where(and(eq(staffKeys.keyHash, sql.placeholder('keyHash')), isNull(staffKeys.revokedAt))),
+);
 
 /** Returns the key; only its hash is stored. A null `locationId` makes it valid at every location. */
 export async function createStaffKey(executor: Executor, locationId: string | null): Promise<string> {
@@ -47,14 +54,8 @@ export function assertKeyCoversLocation(staffKey: StaffKey, locationId: string):
 
 /** Sets the `staffKey` variable from the bearer token, or throws `unauthorized`. */
 export function createStaffKeyMiddleware(executor: Executor): MiddlewareHandler<{ Variables: { staffKey: StaffKey } }> {
-  const selectKey = executor
-    .select()
-    .from(staffKeys)
-    .where(and(eq(staffKeys.keyHash, sql.placeholder('keyHash')), isNull(staffKeys.revokedAt)))
-    .prepare('select_staff_key');
-
   return async (context, next) => {
-    const [staffKey] = await selectKey.execute({ keyHash: computeSha256(getBearerToken(context) ?? '') });
+    const [staffKey] = await selectActiveKey(executor, { keyHash: computeSha256(getBearerToken(context) ?? '') });
     if (!staffKey) throw new ApiError('unauthorized', 'The staff key is missing, unknown or revoked.');
     context.set('staffKey', staffKey);
     await next();

@@ -5,6 +5,7 @@ import { getLocalDate } from '../locations/timezones.ts';
 import type { ReminderTerms } from '../notifications/reminderSchedule.ts';
 import { addDays, calculateFees } from '../packages/fees.ts';
 import type { PackageSize } from '../packages/size.ts';
+import type { PackageChanges } from './eventStatements.ts';
 import type { StaffEvent } from './schemas.ts';
 
 /** A package that has left the location needs neither its code nor a deleted account's name. */
@@ -22,7 +23,7 @@ export function getStorageTerms(location: LocationRow, arrivedAt: Date): Reminde
   };
 }
 
-function getArrivalChanges(location: LocationRow, packageSize: PackageSize, arrivedAt: Date): Partial<PackageRow> {
+function getArrivalChanges(location: LocationRow, packageSize: PackageSize, arrivedAt: Date): PackageChanges {
   const sizeFees = { small: location.smallFee, medium: location.mediumFee, large: location.largeFee };
   return {
     ...getStorageTerms(location, arrivedAt),
@@ -42,7 +43,7 @@ export function getPackageChanges(
   event: StaffEvent,
   location: LocationRow,
   occurredAt: Date,
-): Partial<PackageRow> {
+): PackageChanges {
   switch (event.status) {
     case 'arrived':
       return getArrivalChanges(location, event.packageSize, occurredAt);

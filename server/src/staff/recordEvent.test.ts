@@ -47,6 +47,27 @@ describe('a repeated eventId', () => {
     expect(await sendEvent(event)).toMatchObject({ status: 200, body: firstResponse.body });
   });
 
+  it('does not count as a redelivery after a return', async () => {
+    const user = await createUser(server);
+    const savedPackage = await createPackage(user);
+    const event = buildEvent(user, savedPackage, ARRIVAL);
+    await sendEvent(event);
+    await postEvent(user, savedPackage, RETURN);
+
+    expect((await sendEvent(event)).status).toBe(200);
+    expect(await listPackages(user)).toMatchObject([{ status: 'returned' }]);
+    expect(await listPackageMessages(server, savedPackage.id)).toHaveLength(2);
+  });
+
+  it('is a 409 that creates nothing when it names another package', async () => {
+    const user = await createUser(server);
+    const event = buildEvent(user, await buildNewPackage(server), ARRIVAL);
+    await sendEvent(event);
+
+    expect((await sendEvent({ ...event, trackingNumber: '1Z999AA10123456784' })).status).toBe(409);
+    expect(await listPackages(user)).toHaveLength(1);
+  });
+
   it('is applied once from concurrent requests', async () => {
     const user = await createUser(server);
     const event = buildEvent(user, await buildNewPackage(server), ARRIVAL);

@@ -1,72 +1,56 @@
 import { and, eq } from 'drizzle-orm';
 
 import { computeSha256 } from '../crypto.ts';
-import { acquireAdvisoryLock, getFirstRow, runTransaction, type Database, type Transaction } from '../db/client.ts';
-import { packages, staffEvents, statusEvents, type PackageRow } from '../db/tables.ts';
+import { runTransaction, type Database } from '../db/client.ts';
+import { staffEvents } from '../db/tables.ts';
 import { ApiError } from '../http/errors.ts';
-import { enqueueStatusNotifications } from '../notifications/enqueuePackageNotifications.ts';
-import { scheduleReminders } from '../notifications/reminders.ts';
-import { getEventLocation, lockEventPackage } from './eventTarget.ts';
-import { resolveEventTime } from './eventTime.ts';
-import { getPackageChanges, getStorageTerms } from './packageChanges.ts';
-import { checkPickupCode } from './pickupCode.ts';
+import { applyEvent } from './applyEvent.ts';
+import { insertStaffEvent } from './eventStatements.ts';
 import type { StaffEvent, StaffEventResult } from './schemas.ts';
 import { summarizePackage } from './summarizePackage.ts';
 
-/** Returns the changed package, or the error of `checkPickupCode`. */
-async function applyEvent(transaction: Transaction, event: StaffEvent): Promise<PackageRow | ApiError> {
-  const location = await getEventLocation(transaction, event);
-  const row = await lockEventPackage(transaction, event, location);
-  const occurredAt = await resolveEventTime(transaction, row.id, event.occurredAt);
-  if (event.status === 'picked_up' && event.pickupCode !== undefined) {
-    const codeError = await checkPickupCode(transaction, row, event.pickupCode);
-    if (codeError) return codeError;
-  }
-
-  const changes = {
-    ...getPackageChanges(row, event, location, occurredAt),
-    status: event.status,
-    updatedAt: new Date(),
-  };
-  const changedRow = getFirstRow(
-    await transaction.update(packages).set(changes).where(eq(packages.id, row.id)).returning(),
-  );
-  const statusEvent = { packageId: row.id, status: event.status, at: occurredAt, note: event.note || null };
-  const { id: statusEventId } = getFirstRow(await transaction.insert(statusEvents).values(statusEvent).returning());
-
-  if (row.userId !== null) await enqueueStatusNotifications(transaction, { userId: row.userId, statusEventId });
-  if (event.status === 'arrived') {
-    await scheduleReminders(transaction, { ...getStorageTerms(location, occurredAt), statusEventId });
-  }
-  return changedRow;
+/** Validation puts the fields in the schema's order, so equal events serialize equally. */
+function hashEvent(event: StaffEvent): string {
+  return computeSha256(JSON.stringify(event));
 }
 
-/** Applies `event` once per `locationId` and `eventId`. The change and its notification jobs commit together. */
+function createConflictError({ eventId }: StaffEvent): ApiError {
+  return new ApiError('event_conflict', `eventId "${eventId}" was already used with a different body.`);
+}
+
+/** The change, its notification jobs and the record of `eventId` commit together. A used `eventId` rolls all back. */
+async function commitNewEvent(database: Database, staffKeyId: string, event: StaffEvent): Promise<StaffEventResult> {
+  const { locationId, eventId } = event;
+  const resultOrError = await runTransaction(database, async (transaction) => {
+    const rowOrError = await applyEvent(transaction, event);
+    if (rowOrError instanceof ApiError) return rowOrError;
+
+    const result = { eventId, ...summarizePackage(rowOrError, new Date()) };
+    const record = { locationId, eventId, staffKeyId, requestHash: hashEvent(event), result };
+    const { rowCount } = await insertStaffEvent(transaction, record);
+    if (rowCount === 0) throw createConflictError(event);
+    return result;
+  });
+  if (resultOrError instanceof ApiError) throw resultOrError;
+  return resultOrError;
+}
+
+/** Applies `event` once per `locationId` and `eventId`. A repeat is rejected first and then answered from its record. */
 export async function recordStaffEvent(
   database: Database,
   staffKeyId: string,
   event: StaffEvent,
 ): Promise<StaffEventResult> {
-  const { locationId, eventId } = event;
-  // Validation puts the fields in the schema's order, so equal events serialize equally.
-  const requestHash = computeSha256(JSON.stringify(event));
-
-  const outcome = await runTransaction(database, async (transaction) => {
-    await acquireAdvisoryLock(transaction, `${locationId}/${eventId}`);
-    const [previousEvent] = await transaction
+  try {
+    return await commitNewEvent(database, staffKeyId, event);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const [record] = await database
       .select()
       .from(staffEvents)
-      .where(and(eq(staffEvents.locationId, locationId), eq(staffEvents.eventId, eventId)));
-    if (previousEvent?.requestHash === requestHash) return previousEvent.result;
-    if (previousEvent)
-      throw new ApiError('event_conflict', `eventId "${eventId}" was already used with a different body.`);
-
-    const rowOrError = await applyEvent(transaction, event);
-    if (rowOrError instanceof ApiError) return rowOrError;
-    const result = { eventId, ...summarizePackage(rowOrError, new Date()) };
-    await transaction.insert(staffEvents).values({ locationId, eventId, staffKeyId, requestHash, result });
-    return result;
-  });
-  if (outcome instanceof ApiError) throw outcome;
-  return outcome;
+      .where(and(eq(staffEvents.locationId, event.locationId), eq(staffEvents.eventId, event.eventId)));
+    if (!record) throw error;
+    if (record.requestHash !== hashEvent(event)) throw createConflictError(event);
+    return record.result;
+  }
 }
