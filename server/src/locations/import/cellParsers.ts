@@ -1,11 +1,11 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
-
 import { normalizeIdentifier } from '../../http/fields.ts';
 import { LOCATION_ID_PATTERN } from '../schemas.ts';
 import { findTimezone } from '../timezones.ts';
 import { CellError } from './faults.ts';
 
 const MAX_TEXT_LENGTH = 100;
+/** Neither an area code nor an exchange starts with 0 or 1. */
+const PHONE_PATTERN = /^(?:\+?1)?([2-9]\d\d[2-9]\d{6})$/;
 
 /** Makes headers and keywords comparable: "Postal Code" and "postal_code" both give "postalcode". */
 export function normalizeKeyword(text: string): string {
@@ -64,9 +64,15 @@ export function parseTimezone(text: string): string {
 }
 
 export function parsePhone(text: string): string {
-  const phoneNumber = parsePhoneNumberFromString(normalizeIdentifier(text), { defaultCountry: 'US', extract: false });
-  if (phoneNumber?.countryCallingCode !== '1' || !phoneNumber.isValid() || phoneNumber.ext !== undefined) {
+  const compactText = normalizeIdentifier(text).replace(/[ ().\u2010-\u2015-]/g, '');
+  const nationalNumber = PHONE_PATTERN.exec(compactText)?.[1];
+  if (nationalNumber === undefined) {
     throw new CellError('is not a US or Canadian phone number with an area code and no extension');
   }
-  return phoneNumber.number;
+  return `+1${nationalNumber}`;
+}
+
+/** A spreadsheet would turn E.164 into a number. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+1(\d{3})(\d{3})/, '($1) $2-');
 }

@@ -1,7 +1,13 @@
-import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
-
 import type { LocationRow } from '../table.ts';
-import { createKeywordParser, parseId, parsePhone, parsePostalCode, parseText, parseTimezone } from './cellParsers.ts';
+import {
+  createKeywordParser,
+  formatPhone,
+  parseId,
+  parsePhone,
+  parsePostalCode,
+  parseText,
+  parseTimezone,
+} from './cellParsers.ts';
 import { parseClosedDates } from './closedDates.ts';
 import { formatHours, parseHours } from './hours.ts';
 import { parseCoordinate, parseDayCount, parseFee } from './numberParsers.ts';
@@ -64,8 +70,7 @@ export const COLUMNS: { [Key in Field]: Column<LocationRow[Key]> } = {
   lat: { name: 'latitude', aliases: ['lat'], parse: parseCoordinate },
   lon: { name: 'longitude', aliases: ['lon', 'lng', 'long'], parse: parseCoordinate },
   timezone: { name: 'timezone', parse: parseTimezone },
-  // A spreadsheet would turn E.164 into a number.
-  phone: { name: 'phone', parse: parsePhone, format: (phone) => parsePhoneNumberWithError(phone).formatNational() },
+  phone: { name: 'phone', parse: parsePhone, format: formatPhone },
   hours: { name: 'hours', aliases: ['opening_hours'], parse: parseHours, format: formatHours },
   closedDates: { name: 'closed_dates', parse: parseClosedDates, format: (dates) => dates.join('; ') },
   currency: { name: 'currency', parse: parseCurrency },
@@ -80,8 +85,8 @@ export const COLUMNS: { [Key in Field]: Column<LocationRow[Key]> } = {
 
 export const FIELDS = Object.keys(COLUMNS) as Field[];
 
-/** A file may omit these columns. A new location then gets these values and an existing one keeps its own. */
-export const OPTIONAL_FIELD_DEFAULTS: Pick<LocationRow, 'closedDates' | 'active'> = { closedDates: [], active: true };
+/** A file may omit these columns. */
+export const OPTIONAL_FIELDS = ['closedDates', 'active'] as const;
 
 export function formatCell<Key extends Field>(row: LocationRow, field: Key): string {
   const { format = String } = COLUMNS[field];

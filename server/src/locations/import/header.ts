@@ -1,5 +1,5 @@
 import { normalizeKeyword } from './cellParsers.ts';
-import { COLUMNS, FIELDS, OPTIONAL_FIELD_DEFAULTS, type Field } from './columns.ts';
+import { COLUMNS, FIELDS, OPTIONAL_FIELDS, type Field } from './columns.ts';
 import { InvalidFileError, type Fault } from './faults.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -36,7 +36,7 @@ export function assertHeaderComplete(fields: (Field | undefined)[], lineNumber: 
     const columnName = COLUMNS[field].name;
     const columnCount = fields.filter((headerField) => headerField === field).length;
     if (columnCount > 1) return [{ lineNumber, columnName, message: `appears ${columnCount} times in the header` }];
-    if (columnCount === 1 || field in OPTIONAL_FIELD_DEFAULTS) return [];
+    if (columnCount === 1 || OPTIONAL_FIELDS.some((optionalField) => optionalField === field)) return [];
     return [{ lineNumber, columnName, message: 'is missing from the header' }];
   });
   if (faults.length > 0) throw new InvalidFileError(faults);

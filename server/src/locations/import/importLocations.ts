@@ -6,7 +6,6 @@ import { runTransaction, type Database, type Executor } from '../../db/client.ts
 import { users } from '../../db/tables.ts';
 import { locations, type LocationRow } from '../table.ts';
 import { upsertLocations } from '../upsertLocations.ts';
-import { OPTIONAL_FIELD_DEFAULTS } from './columns.ts';
 import type { DirectoryDiff, ImportReport } from './importReport.ts';
 import { parseLocationsFile, type ImportedLocation } from './parseLocationsFile.ts';
 
@@ -15,7 +14,11 @@ function computeDiff(existingRows: LocationRow[], importedLocations: ImportedLoc
   const diff: DirectoryDiff = { addedRows: [], changes: [], unchangedCount: 0 };
   for (const importedLocation of importedLocations) {
     const previousRow = existingRowsById.get(importedLocation.id);
-    const row = { ...OPTIONAL_FIELD_DEFAULTS, ...previousRow, ...importedLocation };
+    const row = {
+      ...importedLocation,
+      closedDates: importedLocation.closedDates ?? previousRow?.closedDates ?? [],
+      active: importedLocation.active ?? previousRow?.active ?? true,
+    };
     if (previousRow === undefined) diff.addedRows.push(row);
     else if (isDeepStrictEqual(row, previousRow)) diff.unchangedCount += 1;
     else diff.changes.push({ previousRow, row });

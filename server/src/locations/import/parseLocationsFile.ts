@@ -1,12 +1,12 @@
 import { OperatorError } from '../../operatorError.ts';
 import type { LocationRow } from '../table.ts';
-import { COLUMNS, type Field, type OPTIONAL_FIELD_DEFAULTS } from './columns.ts';
+import { COLUMNS, type Field, type OPTIONAL_FIELDS } from './columns.ts';
 import { InvalidFileError, type Fault } from './faults.ts';
 import { assertHeaderComplete, findField } from './header.ts';
-import { parseRow } from './parseRow.ts';
+import { createRowParser } from './parseRow.ts';
 import { readRecords } from './readRecords.ts';
 
-export type ImportedLocation = Omit<LocationRow, keyof typeof OPTIONAL_FIELD_DEFAULTS> & Partial<LocationRow>;
+export type ImportedLocation = Omit<LocationRow, (typeof OPTIONAL_FIELDS)[number]> & Partial<LocationRow>;
 
 interface LocationsFile {
   importedLocations: ImportedLocation[];
@@ -51,6 +51,7 @@ export function parseLocationsFile(fileContent: Uint8Array, existingIds: string[
   const fields = header.cells.map(findField);
   assertHeaderComplete(fields, header.lineNumber);
 
+  const parseRow = createRowParser(fields);
   const parsedLocations: Partial<LocationRow>[] = [];
   const idOccurrences: IdOccurrence[] = [];
   const recordFaults: Fault[] = [];
@@ -60,7 +61,7 @@ export function parseLocationsFile(fileContent: Uint8Array, existingIds: string[
       recordFaults.push({ lineNumber, message });
       continue;
     }
-    const { values, faults } = parseRow(cells, fields);
+    const { values, faults } = parseRow(cells);
     parsedLocations.push(values);
     if (values.id !== undefined) idOccurrences.push({ id: values.id, lineNumber });
     recordFaults.push(

@@ -2,17 +2,15 @@ import { expect, it } from 'vitest';
 
 import { buildLocationRow } from '../../../tests/directory.ts';
 import { FIELDS, formatCell, type Field } from './columns.ts';
-import { parseRow } from './parseRow.ts';
+import { createRowParser } from './parseRow.ts';
 
 type Cells = Partial<Record<Field, string>>;
 
 /** Parses a valid New York row in which `cells` are replaced. */
 function parseRowWith(cells: Cells) {
   const row = buildLocationRow();
-  return parseRow(
-    FIELDS.map((field) => cells[field] ?? formatCell(row, field)),
-    FIELDS,
-  );
+  const parseRow = createRowParser(FIELDS);
+  return parseRow(FIELDS.map((field) => cells[field] ?? formatCell(row, field)));
 }
 
 it.each<[Field, string, unknown]>([
