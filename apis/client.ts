@@ -23,10 +23,10 @@ export function configureApiClient(options: ApiClientOptions): void {
 export async function sendRawRequest<Data>(config: AxiosRequestConfig): Promise<ApiResult<AxiosResponse<Data>>> {
   const { baseUrl, adapter } = clientOptions;
   try {
-    return {
-      ok: true,
-      data: await axios.request({ baseURL: baseUrl, adapter, timeout: REQUEST_TIMEOUT_MS, ...config }),
-    };
+    const response = await axios.request({ baseURL: baseUrl, adapter, timeout: REQUEST_TIMEOUT_MS, ...config });
+    // axios leaves a body that is not JSON, such as a proxy's maintenance page, as a string.
+    const isUnparsed = typeof response.data === 'string' && response.data !== '';
+    return isUnparsed ? { ok: false, failure: { kind: 'serverError' } } : { ok: true, data: response };
   } catch (error) {
     return { ok: false, failure: classifyFailure(error) };
   }
