@@ -42,6 +42,8 @@ describe('normalizeTrackingNumber', () => {
     ['a list of numbers', '770000123455, 770000123466'],
     ['two numbers on separate lines', '770000123455\n770000123466'],
     ['a sentence', 'Your order 12345678 shipped'],
+    ['a leading word', 'FedEx Ground 770000123455'],
+    ['a trailing word', '1Z999AA10123456784 UPS'],
     ['a host name', 'www.fedex.com'],
     ["a shop's link", 'https://shop.example/orders/12345678'],
     ["a carrier's link without a number", 'https://www.ups.com/track?loc=en_US'],
@@ -90,6 +92,12 @@ describe('listScanCandidates', () => {
 
   it('lists a USPS barcode also without its application identifier', () => {
     expect(listScanCandidates('9261290000000000123458')).toEqual(['9261290000000000123458', '61290000000000123458']);
+  });
+
+  it('lists a USPS number whose ZIP+4 leaves the check digit valid', () => {
+    const scannedNumber = normalizeTrackingNumber('420 98230 9201 9400100000000000123453')!;
+
+    expect(listScanCandidates(scannedNumber)).toEqual([scannedNumber, '9400100000000000123453']);
   });
 
   it('lists only the scan when the check digit of a FedEx layout fails', () => {

@@ -14,8 +14,8 @@ const SURROUNDING_PUNCTUATION_PATTERN = /^[\s"'“‘(<[]+|[\s"'”’)>\].,;]+$
 /** A scanner emits this control character between the fields of a GS1 barcode. */
 const GS1_FIELD_SEPARATOR = '\u001D';
 const GROUP_SEPARATOR_PATTERN = /[\s.\u2010-\u2015\u2212-]/g;
-/** A sentence or a host name, which would pass as a number once its separators were removed. */
-const NON_NUMBER_TEXT_PATTERN = /^[a-z]{2,}\s+[a-z]{2,}\s|^www\.|[a-z]\.(com|net|org|ca)$/i;
+/** Leading or trailing words, or a host name, which would pass as a number once its separators were removed. */
+const NON_NUMBER_TEXT_PATTERN = /^([a-z]{2,}\s+[a-z]{2,}|[a-z]{5,})\s|\s[a-z]{3,}$|^www\.|[a-z]\.(com|net|org|ca)$/i;
 
 /** Application identifier 420 and a ZIP or ZIP+4; group 1 is the tracking number. */
 const USPS_ROUTED_BARCODE_PATTERNS = [/^420\d{5}(9[1-5]\d{20}(?:\d{4})?)$/, /^420\d{9}(9[1-5]\d{20}(?:\d{4})?)$/];
@@ -71,6 +71,10 @@ export function listScanCandidates(scannedNumber: string): [string, ...string[]]
   // FedEx Ground Economy and older USPS services show the shopper the barcode without its application identifier.
   if (/^9[12]\d{20}$/.test(scannedNumber)) {
     return [scannedNumber, scannedNumber.slice(2)];
+  }
+  // One ZIP+4 in 200 passes as the start of a 26-digit USPS number, so normalization cannot remove it.
+  if (/^9[1-5]\d{2}9[1-5]\d{20}$/.test(scannedNumber)) {
+    return [scannedNumber, scannedNumber.slice(4)];
   }
   return [scannedNumber];
 }
