@@ -5,7 +5,7 @@ import { buildClusterMarker, buildLocationMarker, buildOriginMarker } from '@/co
 import { MAP_ATTRIBUTION_HEIGHT } from '@/constants/mapTheme';
 import { sizes } from '@/constants/theme';
 import { fitCameraToPoints, isPointInView, revealPoint } from '@/lib/cameraFitting';
-import { getClusterContents, getClusterIndex, getVisibleFeatures, type Cluster } from '@/lib/clustering';
+import { getClusterContents, getClusterIndex, getIndexZoom, getVisibleFeatures, type Cluster } from '@/lib/clustering';
 import type { MapRendererProps } from '@/services/mapRenderer';
 
 import type { Finder } from './useFinder';
@@ -38,7 +38,7 @@ export function useLocationMap(finder: Finder, topInset: number): LocationMap {
     const { locations, expansionZoom } = getClusterContents(clusterIndex, cluster);
     if (expansionZoom === null) return selection.selectLocations(locations);
     const fittedCamera = fitCameraToPoints(locations, viewport);
-    const splitsCluster = Math.round(fittedCamera.zoom) >= expansionZoom;
+    const splitsCluster = getIndexZoom(fittedCamera.zoom) >= expansionZoom;
     moveCamera(splitsCluster ? fittedCamera : { lat: cluster.lat, lon: cluster.lon, zoom: expansionZoom });
   }
 

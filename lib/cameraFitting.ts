@@ -16,12 +16,14 @@ const MARKER_CLEARANCE = 32;
 const MAX_FITTED_ZOOM = 15;
 const MAX_ORIGIN_ZOOM = 14;
 const DEFAULT_ORIGIN_ZOOM = 12;
-const NEARBY_LOCATION_COUNT = 5;
+const NEARBY_LOCATION_COUNT = 6;
 const NEARBY_DISTANCE_KM = 15;
 
+/** Below this the whole directory merges into two or three clusters. */
+const MIN_CONTINENT_ZOOM = 2.55;
 const CONTINENT_CORNERS: Coordinates[] = [
   { lat: 25, lon: -124 },
-  { lat: 56, lon: -62 },
+  { lat: 56, lon: -53 },
 ];
 
 /** The map view, with the heights that controls cover at its top and bottom. */
@@ -85,7 +87,10 @@ function centerCameraOnOrigin(origin: Coordinates, nearbyPoints: Coordinates[], 
 
 /** Shows the continent, or `origin` with its nearest few locations; always the nearest one, however distant. */
 export function getDefaultCamera(origin: Coordinates | null, locations: Location[], viewport: MapViewport): MapCamera {
-  if (!origin) return fitCameraToPoints(CONTINENT_CORNERS, viewport);
+  if (!origin) {
+    const camera = fitCameraToPoints(CONTINENT_CORNERS, viewport);
+    return { ...camera, zoom: Math.max(camera.zoom, MIN_CONTINENT_ZOOM) };
+  }
 
   const nearbyLocations = sortLocations(locations, origin)
     .slice(0, NEARBY_LOCATION_COUNT)

@@ -5,8 +5,7 @@ import type { Coordinates } from '@/lib/coordinates';
 import { getViewBounds, MAX_ZOOM, MIN_ZOOM, TILE_SIZE, type MapCamera, type ViewSize } from '@/lib/mapCamera';
 
 const CLUSTER_RADIUS = 64;
-/** Includes markers whose centre is outside the view but whose edge is inside. */
-const VIEW_MARGIN = 40;
+const CITY_ZOOM = 10;
 
 export type ClusterIndex = Supercluster<{ location: Location }, Record<never, never>>;
 
@@ -45,11 +44,19 @@ export function getClusterIndex(locations: Location[]): ClusterIndex {
   return index;
 }
 
+/**
+ * The integer zoom whose clusters a camera shows. Within a city it rounds up sooner, because pins need less room than
+ * large clusters. Above MAX_ZOOM the index would return coincident locations as pins that hide one another.
+ */
+export function getIndexZoom(cameraZoom: number): number {
+  const roundingBias = cameraZoom < CITY_ZOOM ? 0.5 : 0.9;
+  return Math.min(Math.floor(cameraZoom + roundingBias), MAX_ZOOM);
+}
+
 export function getVisibleFeatures(index: ClusterIndex, camera: MapCamera, size: ViewSize): VisibleFeatures {
-  // Above MAX_ZOOM the index would return coincident locations as pins that hide one another.
-  const zoom = Math.min(Math.round(camera.zoom), MAX_ZOOM);
+  const zoom = getIndexZoom(camera.zoom);
   const features: VisibleFeatures = { clusters: [], locations: [] };
-  for (const { properties, geometry } of index.getClusters(getViewBounds(camera, size, VIEW_MARGIN), zoom)) {
+  for (const { properties, geometry } of index.getClusters(getViewBounds(camera, size), zoom)) {
     if ('location' in properties) {
       features.locations.push(properties.location);
     } else {

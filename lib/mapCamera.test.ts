@@ -7,7 +7,7 @@ import {
 } from '@/lib/mapCamera';
 
 it('bounds one tile at zoom 0 by the Web Mercator world', () => {
-  expect(getViewBounds({ lat: 0, lon: 0, zoom: 0 }, { width: 256, height: 256 }, 0)).toEqual([
+  expect(getViewBounds({ lat: 0, lon: 0, zoom: 0 }, { width: 256, height: 256 })).toEqual([
     -180,
     expect.closeTo(-85.0511, 4),
     180,

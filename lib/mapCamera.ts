@@ -42,10 +42,9 @@ export function panCamera(camera: MapCamera, offset: ViewOffset): MapCamera {
   };
 }
 
-/** `margin` extends the bounds by that many points on each side. */
-export function getViewBounds(camera: MapCamera, size: ViewSize, margin: number): MapBounds {
-  const x = size.width / 2 + margin;
-  const y = size.height / 2 + margin;
+export function getViewBounds(camera: MapCamera, size: ViewSize): MapBounds {
+  const x = size.width / 2;
+  const y = size.height / 2;
   const southWest = panCamera(camera, { x: -x, y });
   const northEast = panCamera(camera, { x, y: -y });
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];

@@ -21,7 +21,7 @@ export type MapRendererProps = {
   /** False when the user prefers reduced motion: the map then jumps to `cameraTarget`. */
   isCameraAnimated: boolean;
   markers: MapMarker[];
-  /** Height in points that other views cover at the bottom edge. Attribution goes above it, on the left. */
+  /** Height in points that other views cover at the bottom edge. The Mapbox logo goes above it. */
   bottomInset: number;
   /** Called when a gesture or a move to `cameraTarget` has ended. */
   onCameraChange: (camera: MapCamera) => void;

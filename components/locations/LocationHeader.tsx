@@ -8,7 +8,7 @@ import { useLocationSummary } from '@/hooks/useLocationSummary';
 
 import { OpenStateText } from './OpenStateText';
 
-const KIND_LABELS: Record<Location['kind'], string> = { standard: 'Standard location', border: 'US border location' };
+const KIND_LABELS: Record<Location['kind'], string> = { standard: 'Standard', border: 'Border location' };
 
 type LocationHeaderProps = { location: Location };
 
@@ -20,19 +20,19 @@ export function LocationHeader({ location }: LocationHeaderProps): ReactElement 
       <AppText variant="title" role="heading">
         {location.name}
       </AppText>
-      <AppText variant="secondary">
-        {KIND_LABELS[location.kind]}
-        {distance && ` · ${distance}`}
-      </AppText>
       <View style={styles.statusLine}>
-        {hasBorderBadge && <Badge label="Border" tone="warning" icon="flag" />}
-        <OpenStateText location={location} />
+        {hasBorderBadge ? (
+          <Badge label="Border" tone="warning" icon="flag" />
+        ) : (
+          <Badge label={KIND_LABELS[location.kind]} tone="neutral" />
+        )}
+        <OpenStateText location={location} suffix={distance} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, marginBottom: spacing.xxs },
-  statusLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  header: { gap: 6, marginBottom: spacing.xxs },
+  statusLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 6 },
 });

@@ -36,7 +36,7 @@ export function LocationRow({ location, onPress }: LocationRowProps): ReactEleme
       <LocationIcon kind={location.kind} />
       <View style={styles.content}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.name}>
             {location.name}
           </AppText>
           {distance && <AppText variant="secondary">{distance}</AppText>}

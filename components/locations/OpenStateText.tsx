@@ -6,7 +6,7 @@ import type { ColorName } from '@/constants/theme';
 import { useOpenStateDescription, type OpenStateDetailKind } from '@/hooks/useOpenStateDescription';
 import type { OpenState } from '@/lib/openingHours';
 
-type OpenStateTextProps = { location: Location; detailKind?: OpenStateDetailKind };
+type OpenStateTextProps = { location: Location; detailKind?: OpenStateDetailKind; suffix?: string | null };
 
 const STATUS_COLORS: Record<OpenState['status'], ColorName> = {
   open: 'success',
@@ -15,7 +15,7 @@ const STATUS_COLORS: Record<OpenState['status'], ColorName> = {
   closed: 'danger',
 };
 
-export function OpenStateText({ location, detailKind = 'next_change' }: OpenStateTextProps): ReactElement {
+export function OpenStateText({ location, detailKind = 'next_change', suffix }: OpenStateTextProps): ReactElement {
   const { status, label, detail } = useOpenStateDescription(location, detailKind);
 
   return (
@@ -24,6 +24,7 @@ export function OpenStateText({ location, detailKind = 'next_change' }: OpenStat
         {label}
       </AppText>
       {detail && ` · ${detail}`}
+      {suffix && ` · ${suffix}`}
     </AppText>
   );
 }

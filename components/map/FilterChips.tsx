@@ -3,12 +3,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/core';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { hasActiveFilter, NO_FILTERS, type LocationFilters } from '@/lib/locationFilters';
 
 type FilterChipsProps = { filters: LocationFilters; onChange: (filters: LocationFilters) => void };
 
 export function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
   const { isBorderOnly, isOpenNow } = filters;
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <ScrollView
@@ -21,14 +23,14 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
       <Chip
         role="checkbox"
         label="Border only"
-        icon="flag"
+        icon={isNarrow ? undefined : 'flag'}
         isSelected={isBorderOnly}
         onPress={() => onChange({ ...filters, isBorderOnly: !isBorderOnly })}
       />
       <Chip
         role="checkbox"
         label="Open now"
-        icon="schedule"
+        icon={isNarrow ? undefined : 'schedule'}
         isSelected={isOpenNow}
         onPress={() => onChange({ ...filters, isOpenNow: !isOpenNow })}
       />

@@ -4,20 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, SearchField, Touchable } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants/theme';
 import type { Finder } from '@/hooks/useFinder';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { overlayStyle } from './overlayStyle';
+
+const FIELD_LABEL = 'Postal code, ZIP or city';
 
 type SearchBarProps = { finder: Finder };
 
 export function SearchBar({ finder }: SearchBarProps): ReactElement {
   const { search, hasMap, viewMode, setViewMode } = finder;
+  const isNarrow = useIsNarrowWindow();
   const otherViewMode = viewMode === 'map' ? 'list' : 'map';
 
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
         <SearchField
-          placeholder="Postal code, ZIP or city"
+          aria-label={FIELD_LABEL}
+          placeholder={isNarrow ? 'Postal code or city' : FIELD_LABEL}
           value={search.text}
           autoComplete="postal-code"
           autoCapitalize="words"

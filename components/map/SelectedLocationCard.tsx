@@ -9,6 +9,7 @@ import { LowestPriceText } from '@/components/locations/LowestPriceText';
 import { OpenStateText } from '@/components/locations/OpenStateText';
 import { motion, radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocationSummary } from '@/hooks/useLocationSummary';
 import { openDirections } from '@/store/deviceActions';
 
@@ -36,6 +37,7 @@ export function SelectedLocationCard({
   children,
 }: SelectedLocationCardProps): ReactElement {
   const { distance, lowestPrice, hasBorderBadge } = useLocationSummary(location);
+  const isNarrow = useIsNarrowWindow();
   const buttonStyle = {
     flexGrow: 1,
     flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
@@ -47,7 +49,7 @@ export function SelectedLocationCard({
     <Animated.View entering={ENTERING_ANIMATION} onAccessibilityEscape={onClose} style={[overlayStyle, styles.card]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.summary}>
-          <LocationIcon kind={location.kind} />
+          {!isNarrow && <LocationIcon kind={location.kind} />}
           <View style={styles.text}>
             <AppText variant="heading" role="heading" numberOfLines={2} style={styles.name}>
               {location.name}

@@ -2,6 +2,7 @@ import { MapLibreMap, type CameraOptions, type MapLibreEvent, type MapMouseEvent
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { mapColors } from '@/constants/mapTheme';
 import { colors, fonts, spacing } from '@/constants/theme';
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@/lib/mapCamera';
 import { appSettings } from '@/services/device/appSettings';
@@ -100,6 +101,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.sm,
     bottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: mapColors.attributionBackground,
     color: colors.textMuted,
     fontFamily: fonts.regular,
     fontSize: 10,

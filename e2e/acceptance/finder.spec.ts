@@ -1,8 +1,17 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { buildHours, MONDAY } from '@/tests/support/locationBuilders';
+
 import { createUser, STANDARD_LOCATION } from '../support/api';
 import { getButton, getText, openApp } from '../support/app';
-import { getClusters, getFilterChip, getSearchField, pressDirections, submitSearch } from '../support/finder';
+import {
+  getClusters,
+  getFilterChip,
+  getSearchField,
+  overrideLocation,
+  pressDirections,
+  submitSearch,
+} from '../support/finder';
 
 async function countLocationsOnMap(page: Page) {
   const pinCount = await getButton(page, /, (pickup|border) location$/).count();
@@ -72,4 +81,21 @@ test('Near me shows the locations around the position', async ({ page, context }
 
   await expect(getSearchField(page)).toHaveValue('Your location');
   await expect(getButton(page, 'Tyee Parcel Stop, border location')).toBeInViewport();
+});
+
+test.describe('on a phone in Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a location in St. John’s opens at its own 9:00 AM', async ({ page }) => {
+    await overrideLocation(page, STANDARD_LOCATION.id, {
+      hours: buildHours([MONDAY], '09:00-17:00', 'America/St_Johns'),
+    });
+    await page.clock.setFixedTime('2027-01-11T12:29:59Z');
+    await openApp(page, `/location/${STANDARD_LOCATION.id}`);
+    await expect(getText(page, 'Closed · Opens 9:00 AM')).toBeVisible();
+
+    await page.clock.setFixedTime('2027-01-11T12:30:00Z');
+
+    await expect(getText(page, 'Open · Closes 5:00 PM')).toBeVisible();
+  });
 });

@@ -11,9 +11,13 @@ import {
   LONG_TEXT_FIELDS,
   MONDAY_AFTERNOON,
   overrideLocation,
+  pressClustersUntilPin,
   submitSearch,
+  waitForIdleMap,
 } from '../support/finder';
 import { captureScreen, test } from '../support/screenshots';
+
+const POINT_ROBERTS_LOCATION_COORDINATES = { lat: 48.98538, lon: -123.07797 };
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(MONDAY_AFTERNOON));
 
@@ -23,7 +27,7 @@ async function openMap(page: Page, session?: AuthSession) {
 }
 
 async function captureMap(page: Page, state: string) {
-  await expect(page.locator('.maplibregl-map')).not.toHaveAttribute('aria-busy', 'true');
+  await waitForIdleMap(page);
   await captureScreen(page, `map-${state}`);
 }
 
@@ -53,9 +57,10 @@ test('a Canadian shopper filters by border', async ({ page }) => {
 });
 
 test('locations at the same coordinates', async ({ page }) => {
+  await overrideLocation(page, BORDER_LOCATION.id, POINT_ROBERTS_LOCATION_COORDINATES);
   await openMap(page);
-  await submitSearch(page, 'V6B');
-  await getButton(page, 'Group of 2 locations').first().click();
+  await submitSearch(page, '98281');
+  await pressClustersUntilPin(page);
   await expect(getText(page, '1 of 2 at this spot')).toBeVisible();
   await captureMap(page, 'same-coordinates');
 });
@@ -129,6 +134,7 @@ test('location picker', async ({ page }) => {
   await getButton(page, /^Default location/).click();
   await page.getByRole('searchbox').fill('blaine');
   await page.getByRole('radio', { name: BORDER_LOCATION.name }).click();
+  await expect(page.getByRole('searchbox')).toBeHidden();
   await getButton(page, `Default location, ${BORDER_LOCATION.name}`).click();
   await captureScreen(page, 'picker');
   await page.getByRole('searchbox').fill('zzz');

@@ -9,7 +9,7 @@ it('gives a region the longitude span of the zoom', () => {
 
 it('recovers the centre of a continent view from the region that the platform reports', () => {
   const camera = { lat: 45, lon: -95, zoom: 3 };
-  const [west, south, east, north] = getViewBounds(camera, { width: 390, height: 760 }, 0);
+  const [west, south, east, north] = getViewBounds(camera, { width: 390, height: 760 });
   const latitude = Platform.OS === 'android' ? (south + north) / 2 : camera.lat;
   const region = { latitude, longitude: -95, latitudeDelta: north - south, longitudeDelta: east - west };
 

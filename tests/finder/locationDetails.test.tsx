@@ -13,8 +13,8 @@ function launchAsShopper() {
 }
 
 it.each([
-  ['chelsea', 'Standard location'],
-  ['tyee', 'US border location'],
+  ['chelsea', 'Standard'],
+  ['tyee', 'Border location'],
 ])('names the type of %s', async (locationId, expectedType) => {
   await launchFinder({ url: `/location/${locationId}` });
 
