@@ -1,6 +1,6 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { Executor } from '../db/client.ts';
+import { defineStatement, type Executor } from '../db/client.ts';
 import { notificationPrefs, sessions } from '../db/tables.ts';
 import { addJobs, type Job, type PackageJobPayload } from './jobs.ts';
 import type { ReminderKind } from './table.ts';
@@ -10,6 +10,14 @@ const STATUS_OPTIONS = { maxAttempts: 25, priority: 0 };
 /** 10 attempts span 3.6 hours, so a retry does not reach into the night. Status notifications run first. */
 const REMINDER_OPTIONS = { maxAttempts: 10, priority: 1 };
 
+const selectChannels = defineStatement('select_notification_channels', (executor) =>
+  executor
+    .select({ prefs: notificationPrefs, sessionId: sessions.id })
+    .from(notificationPrefs)
+    .leftJoin(sessions, and(eq(sessions.userId, notificationPrefs.userId), isNotNull(sessions.pushToken)))
+    .where(eq(notificationPrefs.userId, sql.placeholder('userId'))),
+);
+
 /** Adds one job per enabled channel. Push gets one per device, so that retrying one device does not repeat another. */
 async function enqueueForEnabledChannels(
   executor: Executor,
@@ -17,11 +25,7 @@ async function enqueueForEnabledChannels(
   payload: PackageJobPayload,
   options: Pick<Job, 'maxAttempts' | 'priority'>,
 ): Promise<void> {
-  const rows = await executor
-    .select({ prefs: notificationPrefs, sessionId: sessions.id })
-    .from(notificationPrefs)
-    .leftJoin(sessions, and(eq(sessions.userId, notificationPrefs.userId), isNotNull(sessions.pushToken)))
-    .where(eq(notificationPrefs.userId, userId));
+  const rows = await selectChannels(executor, { userId });
   const prefs = rows[0]?.prefs;
   if (!prefs) return;
 

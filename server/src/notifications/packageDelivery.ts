@@ -1,7 +1,7 @@
 import { and, eq, gt, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Database } from '../db/client.ts';
+import { defineStatement, type Executor } from '../db/client.ts';
 import { notificationPrefs, packages, statusEvents, users, type PackageRow, type UserRow } from '../db/tables.ts';
 import type { Currency } from '../locations/schemas.ts';
 import { locations } from '../locations/table.ts';
@@ -46,17 +46,14 @@ function getNotificationKind(
   return event.status === 'arrived' && !event.isLatest ? 'past_arrival' : event.status;
 }
 
-/** The loader returns null when the account is deleted or the notification no longer applies. */
-export function createDeliveryLoader(
-  database: Database,
-): (payload: PackageJobPayload) => Promise<PackageDelivery | null> {
+const selectDelivery = defineStatement('select_notification_delivery', (executor) => {
   const laterEvents = alias(statusEvents, 'later_events');
-  const laterEventQuery = database
+  const laterEventQuery = executor
     .select({ id: laterEvents.id })
     .from(laterEvents)
     .where(and(eq(laterEvents.packageId, statusEvents.packageId), gt(laterEvents.sequence, statusEvents.sequence)));
   const { name, street, city, region, postalCode, phone, lat, lon } = locations;
-  const query = database
+  return executor
     .select({
       event: {
         status: statusEvents.status,
@@ -73,34 +70,34 @@ export function createDeliveryLoader(
     .innerJoin(locations, eq(locations.id, packages.locationId))
     .innerJoin(users, eq(users.id, packages.userId))
     .innerJoin(notificationPrefs, eq(notificationPrefs.userId, users.id))
-    .where(eq(statusEvents.id, sql.placeholder('statusEventId')))
-    .prepare('notification_delivery');
+    .where(eq(statusEvents.id, sql.placeholder('statusEventId')));
+});
 
-  return async function loadDelivery(payload: PackageJobPayload): Promise<PackageDelivery | null> {
-    const [row] = await query.execute({ statusEventId: payload.statusEventId });
-    if (!row) return null;
-    const { event, packageRow, location, user, prefs } = row;
-    const terms = getTerms(packageRow);
-    const kind = terms && getNotificationKind(event, payload.reminderKind, terms);
-    if (!kind) return null;
+/** Returns null when the account is deleted or the notification no longer applies. */
+export async function loadDelivery(executor: Executor, payload: PackageJobPayload): Promise<PackageDelivery | null> {
+  const [row] = await selectDelivery(executor, { statusEventId: payload.statusEventId });
+  if (!row) return null;
+  const { event, packageRow, location, user, prefs } = row;
+  const terms = getTerms(packageRow);
+  const kind = terms && getNotificationKind(event, payload.reminderKind, terms);
+  if (!kind) return null;
 
-    const { id: packageId, carrier, trackingNumber, nickname } = packageRow;
-    const pickupCode = event.status === 'arrived' && event.isLatest ? packageRow.pickupCode : null;
-    return {
-      user,
-      prefs,
-      notification: {
-        kind,
-        packageId,
-        carrier,
-        trackingNumber,
-        nickname,
-        location,
-        note: event.note,
-        pickupCode,
-        ...terms,
-      },
-      identifiers: { packageId, deduplicationKey: getDeduplicationKey(payload) },
-    };
+  const { id: packageId, carrier, trackingNumber, nickname } = packageRow;
+  const pickupCode = event.status === 'arrived' && event.isLatest ? packageRow.pickupCode : null;
+  return {
+    user,
+    prefs,
+    notification: {
+      kind,
+      packageId,
+      carrier,
+      trackingNumber,
+      nickname,
+      location,
+      note: event.note,
+      pickupCode,
+      ...terms,
+    },
+    identifiers: { packageId, deduplicationKey: getDeduplicationKey(payload) },
   };
 }
