@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createScenario, enterSentCode, getToggle, launchSignedIn, VERIFIED_PHONE } from '../accounts/support';
 import { enterText, pressControl, settleScreen } from '../support';
@@ -13,7 +13,7 @@ it('8. Arrival alert: shows the pickup code and sends three messages', async () 
   await launch(`/package/${savedPackage.id}`);
 
   server.emitStaffEvent(savedPackage, 'arrived', { pickupCode: '482917' });
-  pushGateway.emitMessage({ packageId: savedPackage.id });
+  act(() => pushGateway.emitMessage({ packageId: savedPackage.id }));
   await settleScreen();
 
   expect(screen.getByText('Ready for pickup')).toBeVisible();
