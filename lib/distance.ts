@@ -7,13 +7,22 @@ const integerFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 
 
 export type DistanceUnit = 'km' | 'mi';
 
-/** Great-circle distance by the haversine formula. */
+/** The result gives great-circle kilometres by the haversine formula. Terms of `from` alone are computed once. */
+export function createDistanceFunction(from: Coordinates): (to: Coordinates) => number {
+  const { asin, cos, sin, sqrt } = Math;
+  const halfAngleFactor = RADIANS_PER_DEGREE / 2;
+  const fromCosine = cos(from.lat * RADIANS_PER_DEGREE);
+
+  return ({ lat, lon }) => {
+    const latSine = sin((lat - from.lat) * halfAngleFactor);
+    const lonSine = sin((lon - from.lon) * halfAngleFactor);
+    const haversine = latSine * latSine + fromCosine * cos(lat * RADIANS_PER_DEGREE) * lonSine * lonSine;
+    return EARTH_DIAMETER_KM * asin(haversine < 1 ? sqrt(haversine) : 1);
+  };
+}
+
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
-  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
-  const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
-  const cosineProduct = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const haversine = latSine * latSine + cosineProduct * lonSine * lonSine;
-  return EARTH_DIAMETER_KM * Math.asin(haversine < 1 ? Math.sqrt(haversine) : 1);
+  return createDistanceFunction(from)(to);
 }
 
 /** One decimal below 10 units ("0.3 mi"), whole units from there ("1,240 km"). */

@@ -1,6 +1,6 @@
 import type { Location } from '@/apis/generated';
 import type { Coordinates } from '@/lib/coordinates';
-import { getDistanceKm } from '@/lib/distance';
+import { createDistanceFunction } from '@/lib/distance';
 import { normalizeSearchText } from '@/lib/searchText';
 
 /**
@@ -9,9 +9,12 @@ import { normalizeSearchText } from '@/lib/searchText';
  */
 function sortByDistance(locations: Location[], origin: Coordinates): Location[] {
   const count = locations.length;
-  const sortKeys = new Float64Array(
-    locations.map((location, index) => Math.round(getDistanceKm(origin, location) * 1000) * count + index),
-  ).sort();
+  const getKmFromOrigin = createDistanceFunction(origin);
+  const sortKeys = new Float64Array(count);
+  locations.forEach((location, index) => {
+    sortKeys[index] = Math.round(getKmFromOrigin(location) * 1000) * count + index;
+  });
+  sortKeys.sort();
   return locations.map((_, rank) => locations[(sortKeys[rank] as number) % count] as Location);
 }
 

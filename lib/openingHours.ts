@@ -25,16 +25,26 @@ export function getIntervalsOnDate(schedule: Schedule, date: string, weekday: nu
   return schedule.closedDates.includes(date) ? [] : (schedule.hours.days[weekday] ?? []);
 }
 
-/** An interval whose `close` is not after its `open` ends on the next day. */
-export function findActiveInterval(schedule: Schedule, localTime: LocalTime): HoursInterval | undefined {
-  const { date, previousDate, weekday, time } = localTime;
-  const previousWeekday = weekday === 0 ? 6 : weekday - 1;
-  return (
-    getIntervalsOnDate(schedule, date, weekday).find(
-      ({ open, close }) => open <= time && (time < close || close <= open),
-    ) ??
-    getIntervalsOnDate(schedule, previousDate, previousWeekday).find(({ open, close }) => close <= open && time < close)
-  );
+/**
+ * An interval whose `close` is not after its `open` ends on the next day. The Open now filter calls this for every
+ * location, so it uses indexed loops and reads `closedDates` only after an interval has matched.
+ */
+export function findActiveInterval({ hours, closedDates }: Schedule, localTime: LocalTime): HoursInterval | undefined {
+  const { weekday, time } = localTime;
+
+  const intervals = hours.days[weekday] ?? [];
+  for (let index = 0; index < intervals.length; index++) {
+    const { open, close } = intervals[index] as HoursInterval;
+    if (open <= time && (time < close || close <= open) && !closedDates.includes(localTime.date))
+      return intervals[index];
+  }
+
+  const previousIntervals = hours.days[weekday === 0 ? 6 : weekday - 1] ?? [];
+  for (let index = 0; index < previousIntervals.length; index++) {
+    const { open, close } = previousIntervals[index] as HoursInterval;
+    if (close <= open && time < close && !closedDates.includes(localTime.previousDate)) return previousIntervals[index];
+  }
+  return undefined;
 }
 
 /** Follows adjoining and overlapping intervals, and stops counting once a full day is reached. */

@@ -44,7 +44,9 @@ export function LocationListView({ finder }: LocationListViewProps): ReactElemen
       }
       ListFooterComponent={
         list.widenRadius && (
-          <Button label="Widen the search" icon="zoom-out-map" variant="secondary" onPress={list.widenRadius} />
+          <View>
+            <Button label="Widen the search" icon="zoom-out-map" variant="secondary" onPress={list.widenRadius} />
+          </View>
         )
       }
     />

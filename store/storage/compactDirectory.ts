@@ -3,13 +3,22 @@ import { z } from 'zod';
 import type { Directory } from '@/apis/generated';
 import { zLocation, zTimezoneOffsets } from '@/apis/generated/zod.gen';
 
-/** Hours, prices and closed dates are most of a location and repeat, so locations refer to them by index. */
+const TERM_FIELDS = {
+  kind: true,
+  country: true,
+  active: true,
+  freeStorageDays: true,
+  holdDays: true,
+  closedDates: true,
+} as const;
+
+/** Hours, prices and terms are most of a location and repeat, so locations refer to them by index. */
 export const compactDirectorySchema = z.object({
   timezoneOffsets: zTimezoneOffsets,
   distinctHours: z.array(zLocation.shape.hours),
   distinctPrices: z.array(zLocation.shape.prices),
-  distinctClosedDates: z.array(zLocation.shape.closedDates),
-  locations: z.array(zLocation.extend({ hours: z.number(), prices: z.number(), closedDates: z.number() })),
+  distinctTerms: z.array(zLocation.pick(TERM_FIELDS)),
+  locations: z.array(zLocation.omit(TERM_FIELDS).extend({ hours: z.number(), prices: z.number(), terms: z.number() })),
 });
 
 type CompactDirectory = z.infer<typeof compactDirectorySchema>;
@@ -31,30 +40,32 @@ export function compactDirectory({ locations, timezoneOffsets }: Directory): Com
     timezoneOffsets,
     distinctHours: [],
     distinctPrices: [],
-    distinctClosedDates: [],
+    distinctTerms: [],
     locations: [],
   };
   const internHours = createInterner(compact.distinctHours);
   const internPrices = createInterner(compact.distinctPrices);
-  const internClosedDates = createInterner(compact.distinctClosedDates);
-  compact.locations = locations.map((location) => ({
-    ...location,
-    hours: internHours(location.hours),
-    prices: internPrices(location.prices),
-    closedDates: internClosedDates(location.closedDates),
-  }));
+  const internTerms = createInterner(compact.distinctTerms);
+  compact.locations = locations.map(
+    ({ kind, country, active, freeStorageDays, holdDays, closedDates, ...location }) => ({
+      ...location,
+      hours: internHours(location.hours),
+      prices: internPrices(location.prices),
+      terms: internTerms({ kind, country, active, freeStorageDays, holdDays, closedDates }),
+    }),
+  );
   return compact;
 }
 
 /** Returns null when a location refers to a missing value. */
 export function expandDirectory(compact: CompactDirectory): Directory | null {
   const locations = [];
-  for (const location of compact.locations) {
+  for (const { terms: termsIndex, ...location } of compact.locations) {
     const hours = compact.distinctHours[location.hours];
     const prices = compact.distinctPrices[location.prices];
-    const closedDates = compact.distinctClosedDates[location.closedDates];
-    if (!hours || !prices || !closedDates) return null;
-    locations.push({ ...location, hours, prices, closedDates });
+    const terms = compact.distinctTerms[termsIndex];
+    if (!hours || !prices || !terms) return null;
+    locations.push({ ...location, ...terms, hours, prices });
   }
   return { locations, timezoneOffsets: compact.timezoneOffsets };
 }
