@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
@@ -14,7 +14,8 @@ export type DiscardGuard = {
 
 /** Holds back any navigation that would close the screen while `isDirty`, except after a sign-in or sign-out. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
-  const navigation = useNavigation();
+  // The screen's own `dispatch` would drop an action that targets a parent stack.
+  const navigation = useNavigationContainerRef();
   const [tokenAtMount] = useState(useSessionStore.getState().token);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDisabled = useRef(false);

@@ -11,13 +11,11 @@ import { DiscardDialog } from '@/components/shell/DiscardDialog';
 import { useSignUpForm } from '@/hooks/useAuthForms';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useReturnParams } from '@/hooks/useSignedInRedirect';
-import { useCurrentUser } from '@/store/session';
 
 export default function SignUpRoute(): ReactElement {
   const { form, submitForm, prompt } = useSignUpForm();
   const { control, formState, setFocus } = form;
-  const isSignedOut = useCurrentUser() === null;
-  const discardGuard = useDiscardGuard(formState.isDirty && isSignedOut);
+  const discardGuard = useDiscardGuard(formState.isDirty);
   const params = useReturnParams();
 
   return (
