@@ -17,6 +17,8 @@ type ListRowProps = {
   /** Defaults to a chevron on a pressable row; `null` hides it. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Defaults to the title and subtitle. */
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -28,6 +30,7 @@ export function ListRow({
   children,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
+  accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   style,
 }: ListRowProps): ReactElement {
   const content = (
@@ -47,11 +50,7 @@ export function ListRow({
   if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
 
   return (
-    <Touchable
-      accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
-      onPress={() => onPress()}
-      style={[styles.row, style]}
-    >
+    <Touchable accessibilityLabel={accessibilityLabel} onPress={() => onPress()} style={[styles.row, style]}>
       {content}
     </Touchable>
   );

@@ -26,7 +26,7 @@ export function NavigationBar({ title, isModal, onBack = goBack, trailing }: Nav
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText variant="bodyStrong" role="heading" isCentered numberOfLines={1}>
+          <AppText variant="bodyStrong" role="heading" isCentered numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
         )}

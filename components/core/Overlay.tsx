@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+import { useCloseOnNavigation } from '@/hooks/useCloseOnNavigation';
 
 type OverlayProps = {
   isVisible: boolean;
@@ -16,6 +17,7 @@ type OverlayProps = {
 /** The modal layer under `BottomSheet` and `ConfirmDialog`. Toasts appear behind it, so feedback inside is inline. */
 export function Overlay({ isVisible, onClose, justifyContent, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useCloseOnNavigation(isVisible, onClose);
 
   return (
     <Modal

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { colors, motion, radii, sizes, spacing } from '@/constants/theme';
 import { playSelectionHaptic } from '@/services/haptics';
 
@@ -33,7 +34,7 @@ export function SegmentedControl<Value extends string>({
         {options.map((option) => (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             accessibilityLabel={option.label}
             aria-selected={option.value === value}
             onPress={() => {

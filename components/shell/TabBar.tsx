@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, type IconName, Touchable } from '@/components/core';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { colors, radii, spacing } from '@/constants/theme';
+import { isArrivedPackage } from '@/lib/packageFees';
 import { usePackageStore } from '@/store/packages';
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
@@ -13,7 +15,7 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const arrivedCount = usePackageStore(({ packages }) => packages.filter(({ status }) => status === 'arrived').length);
+  const arrivedCount = usePackageStore(({ packages }) => packages.filter(isArrivedPackage).length);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -25,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             accessibilityLabel={hasBadge ? `${label}, ${arrivedCount} ready for pickup` : label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}

@@ -12,7 +12,7 @@ export function UnreadableSessionScreen(): ReactElement {
       <ScreenScroll>
         <ErrorState
           title="Couldn’t open your account"
-          message="Unlock your phone and try again."
+          message="Make sure your phone is unlocked and online, then try again."
           onRetry={restoreSession}
         />
       </ScreenScroll>

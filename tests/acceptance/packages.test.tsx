@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import { pressButton, resumeApp, setAirplaneMode, settleScreen } from '../support';
 import {
   addTracking,
@@ -28,7 +30,7 @@ it('6. an added tracking number appears under Awaiting pickup as expected', asyn
 
   await addTracking('1Z999AA10123456784');
 
-  expect(screen.getByRole('tab', { name: 'Awaiting pickup' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Awaiting pickup' })).toBeSelected();
   expect(listRows()).toEqual(['UPS package, Expected, Chelsea Print & Copy, Just now, UPS · 1Z999AA10123456784']);
 });
 

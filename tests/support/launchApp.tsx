@@ -54,5 +54,5 @@ export async function launchApp(server: FakeServer, { account, url = '/', servic
   });
   await settleScreen();
 
-  return { services, getPathname, canDismiss: router.canDismiss };
+  return { services, getPathname, canDismiss: router.canDismiss, openLink: router.navigate };
 }

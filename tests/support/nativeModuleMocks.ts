@@ -14,6 +14,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: jest.fn(() => false),
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('expo-haptics');
 jest.mock('expo-location');
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true), getStringAsync: jest.fn() }));

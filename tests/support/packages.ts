@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { NewPackage } from '@/apis/generated';
+import { TAB_ROLE } from '@/constants/accessibility';
 import type { StaffEventDetails, StaffStatus } from '@/dev/fakeServer/staffEvents';
 
 import { createServer, enterText, launchApp, pressButton, pressControl, setAirplaneMode, STANDARD_LOCATION } from '.';
@@ -47,7 +48,7 @@ export async function addTracking(trackingNumber = TRACKING_NUMBER, nickname = '
 }
 
 export function selectSegment(label: 'Awaiting pickup' | 'Picked up') {
-  return pressControl('tab', label);
+  return pressControl(TAB_ROLE, label);
 }
 
 /** Returns each row's accessibility label. */
