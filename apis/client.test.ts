@@ -33,3 +33,12 @@ it('does not end the current session on a 401 for an earlier token', async () =>
 
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
+
+it('gives each request a timeout', async () => {
+  const adapter = jest.fn(createServer().adapter);
+  configureApiClient({ baseUrl: '', adapter, getToken: () => 'token', onUnauthorized });
+
+  await sendSessionRequest({ url: '/locations' });
+
+  expect(adapter).toHaveBeenCalledWith(expect.objectContaining({ timeout: 10_000 }));
+});

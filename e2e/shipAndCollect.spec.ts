@@ -45,7 +45,7 @@ test('a new user finds a location, ships a package there and collects it with th
     await page.getByRole('tab', { name: 'Packages' }).click();
     await getButton(page, 'Add tracking').click();
     await getField(page, 'Tracking number').fill(TRACKING_NUMBER);
-    await getButton(page, 'Choose a location').click();
+    await getButton(page, 'Shipping to, Choose a location').click();
     await page
       .getByRole('searchbox', { name: 'Name, city or postal code' })
       .fill(`${location.name} ${location.street}`);

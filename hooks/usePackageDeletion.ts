@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { describeFailure } from '@/apis/failure';
@@ -15,6 +15,7 @@ type PackageDeletion = DeletionState & {
 };
 
 export function usePackageDeletion(listedPackage: ListedPackage, onDeleted?: () => void): PackageDeletion {
+  const navigation = useNavigation();
   const [state, setState] = useState<DeletionState>({ step: 'idle' });
 
   async function confirmDeletion(): Promise<void> {
@@ -27,7 +28,7 @@ export function usePackageDeletion(listedPackage: ListedPackage, onDeleted?: () 
 
     onDeleted?.();
     showToast('Package deleted');
-    router.dismissTo('/packages');
+    if (navigation.isFocused()) router.dismissTo('/packages');
   }
 
   return {

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { type Control, useForm } from 'react-hook-form';
 
-import type { ApiFailure } from '@/apis/failure';
+import { type ApiFailure, describeFailure } from '@/apis/failure';
 import type { ListedPackage } from '@/lib/packageList';
 import type { PackageDraft } from '@/lib/pendingPackage';
 import { guessCarrier, trackingFormSchema, type TrackingFormValues } from '@/lib/trackingForm';
@@ -23,8 +23,15 @@ type TrackingFormModel = {
   submitForm: () => Promise<void>;
 };
 
+const RESULT_MESSAGES = {
+  saved: 'Tracking saved',
+  queued: 'Saved on this phone',
+  duplicate: 'You’re already tracking this package',
+};
+
 /** Adds a package, or edits `editedPackage`. */
 export function useTrackingForm(editedPackage?: ListedPackage): TrackingFormModel {
+  const navigation = useNavigation();
   const user = useCurrentUser();
   const form = useForm({
     resolver: zodResolver(trackingFormSchema),
@@ -38,20 +45,26 @@ export function useTrackingForm(editedPackage?: ListedPackage): TrackingFormMode
       locationId: editedPackage?.locationId ?? user?.defaultLocationId ?? '',
     },
   });
-  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, isSubmitting } = form.formState;
+  // The user may leave during a slow save, which then continues and reports by toast.
+  const discardGuard = useDiscardGuard(isDirty && !isSubmitting);
 
   async function saveDraft(draft: PackageDraft): Promise<ApiFailure | undefined> {
     const result = await (editedPackage ? editPackage(editedPackage, draft) : addPackage(draft));
-    if (result.kind === 'failed') return result.failure;
+    if (result.kind === 'failed') {
+      if (!navigation.isFocused()) showToast(`Not saved. ${describeFailure(result.failure)}`, 'danger');
+      return result.failure;
+    }
+
+    showToast(RESULT_MESSAGES[result.kind], result.kind === 'duplicate' ? 'info' : 'success');
+    if (!navigation.isFocused()) return;
 
     discardGuard.disableGuard();
     if (result.kind === 'duplicate') {
-      showToast('You’re already tracking this package', 'info');
       router.replace(`/package/${result.trackingNumber}`);
       return;
     }
     playSuccessHaptic();
-    showToast(result.kind === 'saved' ? 'Tracking saved' : 'Saved on this phone');
     router.dismissTo('/packages');
     if (!editedPackage) offerPushAfterFirstPackage();
   }

@@ -12,21 +12,23 @@ import { updateSyncQueue, useSyncQueueStore } from './syncQueue';
 
 const runExclusive = createMutex();
 
-/** Creates the package. If it exists, as after a lost response, the entry's fields are applied to it instead. */
+/** Creates the package, or updates the one that this entry's earlier request created before its response was lost. */
 async function uploadEntry(entry: PendingPackage): Promise<ApiResult<Package>> {
-  const { trackingNumber, carrier, nickname, locationId } = entry;
+  const { trackingNumber, carrier, nickname, locationId, wasSent } = entry;
   const result = await postPackage({ trackingNumber, carrier, nickname, locationId });
   if (!result.ok) return result;
 
   const { savedPackage, isDuplicate } = result.data;
-  const update = {
-    carrier,
-    nickname: entry.wasSent ? nickname : (nickname ?? savedPackage.nickname),
-    locationId: savedPackage.status === 'expected' && savedPackage.locationId !== locationId ? locationId : undefined,
-  };
-  const hasChanges =
-    update.locationId || update.carrier !== savedPackage.carrier || update.nickname !== savedPackage.nickname;
-  return isDuplicate && hasChanges ? patchPackage(savedPackage.id, update) : { ok: true, data: savedPackage };
+  if (isDuplicate && wasSent) {
+    return patchPackage(savedPackage.id, {
+      carrier,
+      nickname,
+      ...(savedPackage.status === 'expected' && { locationId }),
+    });
+  }
+  // Another device or an arrival created it, so it only gains a nickname that it lacks.
+  if (isDuplicate && nickname && !savedPackage.nickname) return patchPackage(savedPackage.id, { nickname });
+  return { ok: true, data: savedPackage };
 }
 
 /** Resolves to false after a transient failure. */

@@ -7,6 +7,7 @@ import { Button, Card, ListRow } from '@/components/core';
 import { LocationIcon } from '@/components/locations/LocationIcon';
 import { OpenStateText } from '@/components/locations/OpenStateText';
 import { spacing } from '@/constants/theme';
+import { useOpenStateDescription } from '@/hooks/useOpenStateDescription';
 import { openDirections } from '@/store/deviceActions';
 
 type DestinationCardProps = { location: Location; subtitle?: string; onSharePickup?: () => void };
@@ -16,12 +17,15 @@ export function DestinationCard({
   subtitle = `${location.street}, ${location.city}`,
   onSharePickup,
 }: DestinationCardProps): ReactElement {
+  const openState = useOpenStateDescription(location, 'next_change');
+
   return (
     <Card>
       <ListRow
         leading={<LocationIcon kind={location.kind} />}
         title={location.name}
         subtitle={subtitle}
+        accessibilityLabel={[location.name, subtitle, openState.label, openState.detail].filter(Boolean).join(', ')}
         onPress={() => router.push(`/location/${location.id}`)}
       >
         <OpenStateText location={location} />

@@ -13,23 +13,26 @@ import { useCurrentUser } from '@/store/session';
 type DestinationFieldProps = { control: TrackingFormControl; isReadOnly: boolean };
 
 export function DestinationField({ control, isReadOnly }: DestinationFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'locationId' });
+  const { field, fieldState, formState } = useController({ control, name: 'locationId' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const location = useLocationById(field.value);
   const isDefault = useCurrentUser()?.defaultLocationId === field.value;
-  const fallbackTitle = isDefault ? 'Your default location' : 'Choose a location';
+  const title = location?.name ?? (isDefault ? 'Your default location' : 'Choose a location');
+  const subtitle = location && `${location.city}, ${location.region}${isDefault ? ' · Your default' : ''}`;
+  const error = fieldState.error?.message;
 
   return (
     <Field
       label="Shipping to"
-      error={fieldState.error?.message}
+      error={error}
       hint={isReadOnly && <AppText variant="caption">The location can’t change once a package has arrived.</AppText>}
     >
       <ListRow
         leading={location ? <LocationIcon kind={location.kind} /> : <IconTile icon="place" tone="neutral" />}
-        title={location?.name ?? fallbackTitle}
-        subtitle={location && `${location.city}, ${location.region}${isDefault ? ' · Your default' : ''}`}
-        onPress={isReadOnly ? undefined : () => setIsPickerVisible(true)}
+        title={title}
+        subtitle={subtitle}
+        accessibilityLabel={['Shipping to', title, subtitle, error].filter(Boolean).join(', ')}
+        onPress={isReadOnly || formState.isSubmitting ? undefined : () => setIsPickerVisible(true)}
         style={[cardStyle, styles.row, fieldState.invalid && styles.invalid]}
       />
       <LocationPicker

@@ -48,7 +48,7 @@ export const PackageRow = memo(function PackageRow({ listedPackage, updateTimeLa
       <Divider />
       <View style={styles.footer}>
         <Icon name="storefront" size={16} color="textMuted" />
-        <AppText variant="caption" numberOfLines={1} style={styles.fill}>
+        <AppText variant="caption" numberOfLines={2} style={styles.fill}>
           {locationName}
         </AppText>
         <AppText variant="caption">{updateTimeLabel}</AppText>

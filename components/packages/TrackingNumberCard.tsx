@@ -5,6 +5,7 @@ import type { Carrier } from '@/apis/generated';
 import { AppText, Card, Divider, Icon, Touchable } from '@/components/core';
 import { sizes, spacing } from '@/constants/theme';
 import { buildTrackingUrl, CARRIER_NAMES } from '@/lib/carriers';
+import { spellOutCode } from '@/lib/spokenText';
 import { copyText, openExternalUrl } from '@/store/deviceActions';
 
 type TrackingNumberCardProps = { carrier: Carrier; trackingNumber: string };
@@ -16,8 +17,7 @@ export function TrackingNumberCard({ carrier, trackingNumber }: TrackingNumberCa
   return (
     <Card style={styles.card}>
       <Touchable
-        accessibilityLabel="Copy tracking number"
-        accessibilityHint={trackingNumber}
+        accessibilityLabel={`Copy tracking number, ${CARRIER_NAMES[carrier]} ${spellOutCode(trackingNumber)}`}
         onPress={() => copyText(trackingNumber, 'Tracking number')}
         style={styles.row}
       >

@@ -61,7 +61,7 @@ it('keeps showing a deactivated location', async () => {
 it('copies the tracking number', async () => {
   await launchPackageDetail();
 
-  await pressButton('Copy tracking number');
+  await pressButton(/^Copy tracking number/);
 
   expect(setStringAsync).toHaveBeenCalledWith(TRACKING_NUMBER);
 });

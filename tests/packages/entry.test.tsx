@@ -121,3 +121,16 @@ it.each([
 
   expect(getPathname()).toBe(expectedPathname);
 });
+
+it('does not navigate when a duplicate is reported after the form has closed', async () => {
+  const { server, account, getPathname } = await launchAddTracking();
+  server.createPackage(account, { trackingNumber: TRACKING_NUMBER });
+  await enterText('Tracking number', TRACKING_NUMBER);
+  const releaseResponses = await server.delayResponses(() => pressButton('Save'));
+  await pressButton('Close');
+
+  releaseResponses();
+  await settleScreen();
+
+  expect(getPathname()).toBe('/packages');
+});

@@ -1,6 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import { createServer, enterText, launchApp, pressButton, pressControl, resumeApp, settleScreen } from '../support';
 import { createShopper, launchPackages, listRows } from '../support/packages';
 
@@ -30,7 +32,7 @@ it('lists arrived packages first', async () => {
 it('counts arrived packages on the tab', async () => {
   await launchPackages(createShopperWithPackages());
 
-  expect(screen.getByRole('tab', { name: 'Packages, 1 ready for pickup' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Packages, 1 ready for pickup' })).toBeOnTheScreen();
 });
 
 it('filters the list by the search query', async () => {
@@ -53,7 +55,7 @@ it('leads to search matches in the other segment', async () => {
 it.each([
   ['resume', resumeApp],
   ['pull to refresh', () => fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh')],
-  ['focus', () => pressControl('tab', 'Profile').then(() => pressControl('tab', /^Packages/))],
+  ['focus', () => pressControl(TAB_ROLE, 'Profile').then(() => pressControl(TAB_ROLE, /^Packages/))],
 ])('refreshes on %s', async (_trigger, triggerRefresh) => {
   const shopper = createShopperWithPackages();
   await launchPackages(shopper);

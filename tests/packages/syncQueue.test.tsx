@@ -161,3 +161,13 @@ it('does not acknowledge a package that it failed to store', async () => {
   expect(screen.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue(TRACKING_NUMBER);
 });
+
+it('keeps the details of a package that another device saved first', async () => {
+  const { server, account } = await launchWithPendingPackage();
+  const fields = { trackingNumber: TRACKING_NUMBER, nickname: 'Chess set', locationId: BORDER_LOCATION.id };
+  server.createPackage(account, fields);
+
+  await setAirplaneMode(server, false);
+
+  expect(account.packages).toMatchObject([fields]);
+});

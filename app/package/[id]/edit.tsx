@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { NavigationBar, Screen } from '@/components/core';
-import { MissingPackage } from '@/components/packages/MissingPackage';
+import { PackageFallback } from '@/components/packages/PackageFallback';
 import { TrackingForm } from '@/components/packages/TrackingForm';
 import { useRoutePackage } from '@/hooks/useRoutePackage';
 
 export default function EditTrackingRoute(): ReactElement {
   const { listedPackage, loadState } = useRoutePackage();
-  if (!listedPackage) return <MissingPackage loadState={loadState} />;
+  if (!listedPackage) return <PackageFallback loadState={loadState} />;
 
   return (
     <Screen>

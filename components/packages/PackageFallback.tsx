@@ -20,12 +20,12 @@ import { useCurrentUser } from '@/store/session';
 
 import { PackageSignInPrompt } from './PackageSignInPrompt';
 
-type MissingPackageProps = { loadState: PackageLoadState };
+type PackageFallbackProps = { loadState: PackageLoadState };
 
 const SKELETON_CARD_HEIGHTS = [208, 140, 116, 112];
 
 /** Shown instead of a package screen when the package is not on the device. */
-export function MissingPackage({ loadState }: MissingPackageProps): ReactElement {
+export function PackageFallback({ loadState }: PackageFallbackProps): ReactElement {
   const user = useCurrentUser();
 
   return (
