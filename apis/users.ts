@@ -1,9 +1,13 @@
-import { sendSessionRequest } from './client';
+import { sendRequest, sendSessionRequest } from './client';
 import type { ApiResult } from './failure';
 import type { EmailChangeRequest, ProfileUpdate, User } from './generated';
 
 export function fetchUser(): Promise<ApiResult<User>> {
   return sendSessionRequest({ url: '/me' });
+}
+
+export function fetchUserByToken(token: string): Promise<ApiResult<User>> {
+  return sendRequest({ url: '/me' }, token);
 }
 
 export function patchUser(data: ProfileUpdate): Promise<ApiResult<User>> {

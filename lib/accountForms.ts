@@ -53,5 +53,4 @@ export const phoneFormSchema = z.object({
 export type SignUpValues = z.infer<typeof signUpFormSchema>;
 export type CredentialsValues = z.infer<typeof credentialsFormSchema>;
 export type CodeSignInValues = z.infer<typeof codeSignInFormSchema>;
-export type NameValues = z.infer<typeof nameFormSchema>;
 export type PhoneValues = z.infer<typeof phoneFormSchema>;

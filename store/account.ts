@@ -1,11 +1,12 @@
 import { type ApiResult, describeFailure } from '@/apis/failure';
 import type { AuthSession } from '@/apis/generated';
-import { deleteUser } from '@/apis/users';
+import { deleteUser, fetchUserByToken } from '@/apis/users';
 import { logFailure } from '@/services/errorLog';
 
 import { closePackages, openPackages } from './packages';
 import { closePrefs, openPrefs } from './prefs';
 import { hidePushOffer } from './pushOffer';
+import { clearOrigin } from './search';
 import { updateSession, useSessionStore } from './session';
 import { persistedProfile, readToken, removeToken, writeToken } from './storage/sessionStorage';
 import { closeSyncQueue, discardSyncQueue, openSyncQueue } from './syncQueue';
@@ -47,6 +48,12 @@ export async function restoreSession(): Promise<void> {
 
   if (token && profile?.user) return openAccount({ token, user: profile.user });
 
+  // A profile that is stored but unreadable does not end the session.
+  if (token && !profile && (await persistedProfile.isStored())) {
+    const result = await fetchUserByToken(token);
+    if (result.ok) return openAccount({ token, user: result.data });
+    if (result.failure.kind !== 'rejected') return useSessionStore.setState({ status: 'unreadable' });
+  }
   // The iOS keychain survives a reinstall, which leaves a token without a profile.
   if (token) {
     await queueTokenRevocation(token);
@@ -79,7 +86,7 @@ export async function signOut(): Promise<void> {
   if (!token) return;
 
   await queueTokenRevocation(token);
-  await discardSyncQueue();
+  await Promise.all([discardSyncQueue(), clearOrigin()]);
   await closeAccount();
 }
 

@@ -8,7 +8,7 @@ import { logFailure } from '@/services/errorLog';
 import { persistedProfile } from './storage/sessionStorage';
 
 type SessionState = {
-  /** `unreadable` means that the secure store refused the read, as it does on a locked device. */
+  /** `unreadable` means that a stored session could not be read, as on a locked device. */
   status: 'restoring' | 'unreadable' | 'ready';
   /** `token` and `user` are both set or both null. */
   token: string | null;

@@ -67,6 +67,8 @@ export function CodeInput({ inputRef, isInvalid, onChange, onComplete }: CodeInp
       autoComplete="sms-otp"
       // Overrides the library's limit of 1, which truncates a paste.
       maxLength={undefined}
+      // A digit typed into a filled cell then replaces its content.
+      selectTextOnFocus
       maxFontSizeMultiplier={1.3}
       tintColor={colors.focusBorder}
       offTintColor={isInvalid ? colors.danger : colors.raisedBorder}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { User } from '@/apis/generated';
 import { CodeSheet } from '@/components/auth/CodeSheet';
-import { AppText, Badge, Button, FormTextField } from '@/components/core';
+import { AppText, Button, FormTextField } from '@/components/core';
+import { VerifiedBadge } from '@/components/profile/VerifiedBadge';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
 import { spacing } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -40,7 +41,7 @@ export function PhoneField({ user, verification }: PhoneFieldProps): ReactElemen
         trailing={
           isInputVerified ? (
             <View style={styles.badge}>
-              <Badge label="Verified" tone="success" icon="check" />
+              <VerifiedBadge />
             </View>
           ) : (
             <Button label="Verify" variant="link" isCompact isLoading={isSubmitting} onPress={submitForm} />

@@ -23,7 +23,7 @@ export function CountryRow({ country }: CountryRowProps): ReactElement {
         leading={<IconTile icon="public" tone="info" />}
         title="Country"
         subtitle={isSaving ? 'Saving…' : COUNTRY_NAMES[country]}
-        onPress={() => setIsSheetVisible(!isSaving)}
+        onPress={isSaving ? undefined : () => setIsSheetVisible(true)}
       />
       <BottomSheet isVisible={isSheetVisible} title="Where do you live?" onClose={() => setIsSheetVisible(false)}>
         <AppText variant="secondary">

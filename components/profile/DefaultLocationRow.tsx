@@ -25,7 +25,7 @@ export function DefaultLocationRow({ locationId }: DefaultLocationRowProps): Rea
         leading={<IconTile icon="star" tone="warning" />}
         title="Default location"
         subtitle={isSaving ? 'Saving…' : locationName}
-        onPress={() => setIsPickerVisible(!isSaving)}
+        onPress={isSaving ? undefined : () => setIsPickerVisible(true)}
       />
       <LocationPicker
         isVisible={isPickerVisible}

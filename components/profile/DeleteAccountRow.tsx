@@ -3,11 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { describeFailure } from '@/apis/failure';
 import { AppText, ConfirmDialog, IconTile, ListRow } from '@/components/core';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { isArrivedPackage } from '@/lib/packageFees';
 import { deleteAccount } from '@/store/account';
 import { refreshPackages, usePackageStore } from '@/store/packages';
 import { showToast } from '@/store/toast';
 
-import { WaitingPackageRow } from './WaitingPackageRow';
+import { ArrivedPackageRow } from './ArrivedPackageRow';
 
 function describeDeletion(arrivedCount: number): string {
   if (arrivedCount === 0) return 'This can’t be undone, and your customer ID stops working for new orders.';
@@ -19,7 +20,7 @@ function describeDeletion(arrivedCount: number): string {
 export function DeleteAccountRow(): ReactElement {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [error, setError] = useState<string>();
-  const arrivedPackages = usePackageStore((state) => state.packages).filter(({ status }) => status === 'arrived');
+  const arrivedPackages = usePackageStore((state) => state.packages).filter(isArrivedPackage);
 
   function openDialog(): void {
     void refreshPackages();
@@ -28,6 +29,15 @@ export function DeleteAccountRow(): ReactElement {
   }
 
   const [confirmDeletion, isDeleting] = useExclusiveAction(async () => {
+    // Deletion removes access to pickup codes, so the dialog must have shown all of them.
+    await refreshPackages();
+    const { packages, hasRefreshFailed } = usePackageStore.getState();
+    if (hasRefreshFailed) return setError(describeFailure({ kind: 'unreachable' }));
+    const shownIds = arrivedPackages.map(({ id }) => id);
+    if (packages.filter(isArrivedPackage).some(({ id }) => !shownIds.includes(id))) {
+      return setError('A package has just arrived. Note its code, then confirm again.');
+    }
+
     const result = await deleteAccount();
     if (result.ok) showToast('Your account has been deleted');
     else setError(describeFailure(result.failure));
@@ -53,10 +63,12 @@ export function DeleteAccountRow(): ReactElement {
         error={error}
         onConfirm={confirmDeletion}
         // A request that has been sent cannot be cancelled.
-        onCancel={() => setIsDialogVisible(isDeleting)}
+        onCancel={() => {
+          if (!isDeleting) setIsDialogVisible(false);
+        }}
       >
         {arrivedPackages.map((arrivedPackage) => (
-          <WaitingPackageRow key={arrivedPackage.id} arrivedPackage={arrivedPackage} />
+          <ArrivedPackageRow key={arrivedPackage.id} arrivedPackage={arrivedPackage} />
         ))}
         <AppText variant="caption">
           We remove your profile, alert settings and expected packages. Packages that reached a store stay on record

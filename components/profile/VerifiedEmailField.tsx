@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Badge, Field, Icon, Touchable } from '@/components/core';
+import { AppText, Field, Icon, Touchable } from '@/components/core';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+
+import { VerifiedBadge } from './VerifiedBadge';
 
 type VerifiedEmailFieldProps = { email: string };
 
@@ -19,7 +21,7 @@ export function VerifiedEmailField({ email }: VerifiedEmailFieldProps): ReactEle
         <AppText numberOfLines={1} ellipsizeMode="middle" style={styles.email}>
           {email}
         </AppText>
-        <Badge label="Verified" tone="success" icon="check" />
+        <VerifiedBadge />
         <Icon name="chevron-right" color="textMuted" />
       </Touchable>
     </Field>

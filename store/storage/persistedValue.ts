@@ -7,6 +7,8 @@ import { logFailure } from '@/services/errorLog';
 export type PersistedValue<Value> = {
   /** Resolves to null when the value is absent, unreadable, invalid or of another version. */
   read: () => Promise<Value | null>;
+  /** Tells an absent value from one that `read` could not return. */
+  isStored: () => Promise<boolean>;
   write: (value: Value) => Promise<void>;
   remove: () => Promise<void>;
 };
@@ -77,6 +79,7 @@ export function createPersistedValue<Value>(options: PersistedValueOptions<Value
 
   return {
     read: () => runExclusive(readValue).catch(logFailure(`Reading ${key}`)),
+    isStored: () => AsyncStorage.getItem(key).then(Boolean, () => true),
     write: (value) => runExclusive(() => writeValue(value)),
     remove: () => runExclusive(removeValue),
   };

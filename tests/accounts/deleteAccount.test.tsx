@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { setSearchedPlace } from '@/store/search';
 
 import { pressButton } from '../support';
 import { launchSignedIn, serializeStorage } from './support';
@@ -59,4 +61,25 @@ it('stays signed in when the request fails', async () => {
 
   expect(screen.getByText(/needs a connection/)).toBeVisible();
   expect(getPathname()).toBe('/profile');
+});
+
+it('asks again when a package arrived while the dialog was open', async () => {
+  const { server, account } = await launchSignedIn('/profile');
+  await pressButton('Delete account');
+  server.emitStaffEvent(server.createPackage(account), 'arrived', { pickupCode: '048291' });
+
+  await pressButton('Delete my account');
+
+  expect(server.state.accounts.size).toBe(1);
+  expect(screen.getByText('048291')).toBeVisible();
+});
+
+it('removes the last search', async () => {
+  await launchSignedIn('/profile');
+  await act(() => setSearchedPlace({ label: 'Calais, ME', lat: 45, lon: -67, isApproximate: false }));
+  await pressButton('Delete account');
+
+  await pressButton('Delete my account');
+
+  expect(await serializeStorage()).not.toContain('Calais');
 });

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import { pressButton, pressControl, resumeApp, secureItems, secureStorage, setAirplaneMode } from '../support';
 import {
   createScenario,
@@ -40,6 +42,16 @@ describe('launch', () => {
     await restart();
 
     expect(await serializeStorage()).not.toContain(account.user.id);
+  });
+
+  it('keeps the session when the stored profile is corrupt', async () => {
+    const { restart } = await launchSignedIn('/profile');
+    await AsyncStorage.setItem('profile:0', '{');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    await restart('/profile');
+
+    expect(screen.getByText('Maya Tremblay')).toBeVisible();
   });
 
   it('keeps the session while the keychain is locked', async () => {
@@ -165,7 +177,7 @@ describe.each([
   it('sees none of the first user’s packages', async () => {
     await switchUser();
 
-    await pressControl('tab', 'Packages');
+    await pressControl(TAB_ROLE, 'Packages');
 
     expect(screen.getByText('No packages yet.')).toBeVisible();
     expect(await serializeStorage()).not.toContain('Hiking boots');

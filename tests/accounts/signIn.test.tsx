@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import { enterText, pressButton, pressControl, settleScreen } from '../support';
 import { enterSentCode, launchSignedIn, launchSignedOut, rateLimitRoute, submitSignInForm } from './support';
 
@@ -142,7 +144,7 @@ describe('returnTo', () => {
 
   it('is passed between the auth screens', async () => {
     const { server, getPathname } = await launchSignedOut('/map');
-    await pressControl('tab', 'Profile');
+    await pressControl(TAB_ROLE, 'Profile');
     await pressButton('Create account');
     await pressButton('Have an account? Sign in');
     await pressButton('Email me a code instead');

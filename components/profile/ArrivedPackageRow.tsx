@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Package } from '@/apis/generated';
 import { AppText } from '@/components/core';
 import { radii, spacing, tones } from '@/constants/theme';
+import type { ArrivedPackage } from '@/lib/packageFees';
 import { spellOutCode } from '@/lib/spokenText';
 import { useLocationById } from '@/store/knownLocations';
 
-type WaitingPackageRowProps = { arrivedPackage: Package };
+type ArrivedPackageRowProps = { arrivedPackage: ArrivedPackage };
 
-export function WaitingPackageRow({ arrivedPackage }: WaitingPackageRowProps): ReactElement {
+export function ArrivedPackageRow({ arrivedPackage }: ArrivedPackageRowProps): ReactElement {
   const { nickname, trackingNumber, locationId, pickupCode } = arrivedPackage;
   const location = useLocationById(locationId);
 
@@ -23,7 +23,7 @@ export function WaitingPackageRow({ arrivedPackage }: WaitingPackageRowProps): R
           {location?.name}
         </AppText>
       </View>
-      <AppText variant="heading" color="success" isTabular aria-label={`Pickup code ${spellOutCode(pickupCode ?? '')}`}>
+      <AppText variant="heading" color="success" isTabular aria-label={`Pickup code ${spellOutCode(pickupCode)}`}>
         {pickupCode}
       </AppText>
     </View>
