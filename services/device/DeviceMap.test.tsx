@@ -2,8 +2,9 @@ import { useNetInfo, type NetInfoState } from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { openURL } from 'expo-linking';
+import { useIsFocused } from 'expo-router';
 import { Dimensions, Platform, View } from 'react-native';
-import MapView, { Marker, UrlTile } from 'react-native-maps';
+import MapView, { Callout, Marker, UrlTile } from 'react-native-maps';
 
 import { getLongitudeSpan } from '@/lib/mapCamera';
 import { appSettings } from '@/services/device/appSettings';
@@ -11,18 +12,31 @@ import { DeviceMap } from '@/services/device/DeviceMap';
 import type { MapMarker, MapRendererProps } from '@/services/mapRenderer';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
 const NEW_YORK = { lat: 40.75, lon: -73.99, zoom: 12 };
 const VANCOUVER = { lat: 49.28, lon: -123.12, zoom: 10 };
 
-const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion');
+/** Called with the latitude and duration of each camera command that the platform supports. */
+const recordCameraMove = jest.fn();
+if (Platform.OS === 'android') {
+  jest.spyOn(MapView.prototype, 'setCamera').mockImplementation(({ center }) => recordCameraMove(center?.latitude, 0));
+  jest
+    .spyOn(MapView.prototype, 'animateCamera')
+    .mockImplementation(({ center }, options) => recordCameraMove(center?.latitude, options?.duration));
+} else {
+  jest
+    .spyOn(MapView.prototype, 'animateToRegion')
+    .mockImplementation(({ latitude }, duration) => recordCameraMove(latitude, duration));
+}
+
 const requestTile = jest.spyOn(axios, 'get');
 
 beforeEach(() => {
   jest.useFakeTimers();
   appSettings.mapboxToken = 'pk.test';
-  animateToRegion.mockReset().mockReturnValue();
+  jest.mocked(useIsFocused).mockReturnValue(true);
   requestTile.mockReset().mockResolvedValue({ status: 200 });
   setConnected(true);
 });
@@ -36,6 +50,11 @@ function fireMapEvent(eventName: string, nativeEvent: object = {}) {
     .UNSAFE_getByType(MapView)
     .findAll(({ type }: { type: unknown }) => typeof type === 'string');
   fireEvent(nativeMap!, eventName, { nativeEvent });
+}
+
+function getInitialCenter() {
+  const { initialCamera, initialRegion } = screen.UNSAFE_getByType(MapView).props;
+  return Platform.OS === 'android' ? initialCamera.center : initialRegion;
 }
 
 function pressMarker() {
@@ -134,7 +153,7 @@ describe('camera', () => {
   it('starts at the camera target', async () => {
     await renderMap();
 
-    expect(screen.UNSAFE_getByType(MapView).props.initialRegion).toMatchObject({ latitude: 40.75, longitude: -73.99 });
+    expect(getInitialCenter()).toMatchObject({ latitude: 40.75, longitude: -73.99 });
   });
 
   it.each([
@@ -145,7 +164,7 @@ describe('camera', () => {
 
     screen.rerender(<DeviceMap {...props} cameraTarget={VANCOUVER} />);
 
-    expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ latitude: 49.28 }), durationMs);
+    expect(recordCameraMove).toHaveBeenLastCalledWith(49.28, durationMs);
   });
 
   it('defers a new target until the map is ready', async () => {
@@ -154,16 +173,16 @@ describe('camera', () => {
 
     fireMapEvent('mapReady');
 
-    expect(animateToRegion.mock.calls).toEqual([[expect.objectContaining({ latitude: 49.28 }), 450]]);
+    expect(recordCameraMove.mock.calls).toEqual([[49.28, 450]]);
   });
 
   it('stays where it is when only the markers change', async () => {
     const props = await renderReadyMap();
-    animateToRegion.mockClear();
+    recordCameraMove.mockClear();
 
     screen.rerender(<DeviceMap {...props} markers={[buildMarker()]} />);
 
-    expect(animateToRegion).not.toHaveBeenCalled();
+    expect(recordCameraMove).not.toHaveBeenCalled();
   });
 
   it('reports the camera when the region has changed', async () => {
@@ -185,8 +204,14 @@ describe('markers and presses', () => {
     expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
       coordinate: { latitude: 40.7, longitude: -74 },
       anchor: { x: 0.5, y: 0.5 },
-      accessibilityLabel: 'Chelsea Print',
+      title: 'Chelsea Print',
     });
+  });
+
+  it('replaces the title bubble with an empty tooltip', async () => {
+    await renderReadyMap({ markers: [buildMarker()] });
+
+    expect(screen.UNSAFE_getByType(Callout).props.tooltip).toBe(true);
   });
 
   it('reports a marker press', async () => {
@@ -217,5 +242,31 @@ describe('markers and presses', () => {
     fireMapEvent('press');
 
     expect(onPress).toHaveBeenCalledTimes(callCount);
+  });
+});
+
+describe('screen focus', () => {
+  function setFocused(props: MapRendererProps, isFocused: boolean) {
+    jest.mocked(useIsFocused).mockReturnValue(isFocused);
+    screen.rerender(<DeviceMap {...props} />);
+    return act(() => jest.advanceTimersByTimeAsync(0));
+  }
+
+  it('unmounts the map of an unfocused screen on Android only', async () => {
+    await setFocused(await renderReadyMap(), false);
+
+    expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  });
+
+  it('remounts at the last camera on Android only', async () => {
+    const props = await renderReadyMap();
+    fireMapEvent('regionChangeComplete', {
+      region: { latitude: 45, longitude: -75, latitudeDelta: 1, longitudeDelta: 1 },
+    });
+
+    await setFocused(props, false);
+    await setFocused(props, true);
+
+    expect(getInitialCenter().longitude).toBe(Platform.OS === 'android' ? -75 : NEW_YORK.lon);
   });
 });

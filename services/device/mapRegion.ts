@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import type { Region } from 'react-native-maps';
+import type { Camera, Region } from 'react-native-maps';
 
 import {
   getLongitudeSpan,
@@ -9,7 +9,11 @@ import {
   type MapCamera,
 } from '@/lib/mapCamera';
 
-/** Apple Maps has no zoom parameter. Both maps fit a region, and a flat one makes the width decide the zoom. */
+export function convertToGoogleCamera({ lat, lon, zoom }: MapCamera): Camera {
+  return { center: { latitude: lat, longitude: lon }, zoom, heading: 0, pitch: 0 };
+}
+
+/** Apple Maps has no zoom parameter. It fits a region, and a flat one makes the width decide the zoom. */
 export function convertCameraToRegion({ lat, lon, zoom }: MapCamera, width: number): Region {
   const longitudeDelta = getLongitudeSpan(zoom, width);
   return { latitude: lat, longitude: lon, longitudeDelta, latitudeDelta: longitudeDelta / 100 };
