@@ -1,9 +1,8 @@
 import { z } from '@hono/zod-openapi';
 
 import { LOCATION_ID_PATTERN } from '../locations/schemas.ts';
+import { INVISIBLE_CHARACTER_PATTERN } from '../tracking/invisibleCharacters.ts';
 
-/** Format characters and variation selectors, which copying from an email or a contact card adds. */
-const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 /** Zero-width spaces and bidirectional controls. Joiners are kept: emoji and some scripts need them. */
 const LAYOUT_CONTROL_PATTERN = /[\u200B\u2060\p{Bidi_Control}]/gu;
 /** Control characters and lone surrogates. PostgreSQL can store neither NUL nor a lone surrogate. */

@@ -11,6 +11,7 @@ describe('normalizeTrackingNumber', () => {
     ['dots', '1Z.999.AA1.01.2345.6784'],
     ['invisible characters', '\u202A1z999aa1\u200B0123456784\u202C\u00A0'],
     ['variation selectors', '1\uFE0FZ999AA10123456784'],
+    ['a grapheme joiner', '1Z999\u034FAA10123456784'],
     ['full-width characters', '１Ｚ９９９－ＡＡ１．０１２３４５６７８４'],
     ['quotation marks and a full stop', '“1Z999AA10123456784”.'],
     ['a number sign', '#1Z999AA10123456784'],

@@ -1,12 +1,11 @@
 import { detectCarrier } from './carrier.ts';
 import { hasGs1CheckDigit } from './checkDigits.ts';
+import { INVISIBLE_CHARACTER_PATTERN } from './invisibleCharacters.ts';
 import { parseTrackingLink } from './trackingLink.ts';
 
 const MAX_INPUT_LENGTH = 2000;
 const VALID_NUMBER_PATTERN = /^[A-Za-z\d]{8,40}$/;
 
-/** Format characters (zero-width, bidirectional marks, soft hyphen) and variation selectors. */
-const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}|[\uFE00-\uFE0F]/gu;
 /** What an email prints before the number: "UPS tracking number:", "Tracking #". */
 const LABEL_PATTERN =
   /^((ups|fedex|usps|canada post|dhl|purolator)[\s:]+)?(tracking\s*(number|no\b\.?|id\b|code\b)?)?[\s:#]*/i;
