@@ -24,12 +24,7 @@ export const BUSINESS_TYPES: BusinessType[] = [
   {
     englishNames: ['Convenience', 'Mini Mart', 'Corner Store', 'Deli & Grocery', 'Food Mart'],
     frenchNames: ['Dépanneur'],
-    schedules: [
-      'Daily 00:00-24:00',
-      'Daily 06:00-24:00',
-      'Daily 07:00-23:00',
-      'Sun-Thu 07:00-23:00; Fri-Sat 07:00-02:00',
-    ],
+    schedules: ['Daily 00:00-24:00', 'Daily 06:00-24:00', 'Daily 07:00-23:00', 'Sun-Thu 07:00-23:00; Fri-Sat 7am-2am'],
     closesOnHolidays: false,
   },
   {

@@ -4,14 +4,9 @@ import { isDeepStrictEqual } from 'node:util';
 import moment from 'moment-timezone';
 
 import { MINUTE_MS } from '../time.ts';
-import type { Country, TimezoneOffset } from './schemas.ts';
+import { COUNTRIES, type TimezoneOffset } from './schemas.ts';
 
-export const COUNTRY_TIMEZONES: Record<Country, string[]> = {
-  US: moment.tz.zonesForCountry('US'),
-  CA: moment.tz.zonesForCountry('CA'),
-};
-
-const SUPPORTED_TIMEZONES = Object.values(COUNTRY_TIMEZONES).flat();
+const SUPPORTED_TIMEZONES = COUNTRIES.flatMap((country) => moment.tz.zonesForCountry(country));
 
 /**
  * Returns the US or Canadian time zone that `name` denotes, in any case or by an alias such as US/Eastern, or null.

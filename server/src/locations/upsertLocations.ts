@@ -14,7 +14,7 @@ const CONFLICT_ASSIGNMENTS = Object.fromEntries(
   ]),
 );
 
-/** Inserts or replaces `rows` by ID. They travel as one JSON parameter, because a statement takes at most 65,535. */
+/** Inserts or replaces `rows` by ID. They are bound as one JSON value: a statement has at most 65,535 parameters. */
 export async function upsertLocations(executor: Executor, rows: LocationRow[]): Promise<void> {
   const records = rows.map((row) => Object.fromEntries(FIELDS.map((field) => [TABLE_COLUMNS[field].name, row[field]])));
   await executor

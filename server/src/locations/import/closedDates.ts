@@ -47,3 +47,8 @@ export function parseClosedDates(text: string): string[] {
   if (dateTexts.length > MAX_CLOSED_DATES) throw new CellError(`has more than ${MAX_CLOSED_DATES} dates`);
   return [...new Set(dateTexts.map(parseDate))].sort();
 }
+
+/** A lone date ends with a semicolon, or a spreadsheet would rewrite it in its locale's order. */
+export function formatClosedDates(dates: string[]): string {
+  return `${dates.join('; ')}${dates.length === 1 ? ';' : ''}`;
+}

@@ -8,7 +8,7 @@ import {
   parseText,
   parseTimezone,
 } from './cellParsers.ts';
-import { parseClosedDates } from './closedDates.ts';
+import { formatClosedDates, parseClosedDates } from './closedDates.ts';
 import { formatHours, parseHours } from './hours.ts';
 import { parseCoordinate, parseDayCount, parseFee } from './numberParsers.ts';
 import { REGIONS } from './regions.ts';
@@ -72,7 +72,7 @@ export const COLUMNS: { [Key in Field]: Column<LocationRow[Key]> } = {
   timezone: { name: 'timezone', parse: parseTimezone },
   phone: { name: 'phone', parse: parsePhone, format: formatPhone },
   hours: { name: 'hours', aliases: ['opening_hours'], parse: parseHours, format: formatHours },
-  closedDates: { name: 'closed_dates', parse: parseClosedDates, format: (dates) => dates.join('; ') },
+  closedDates: { name: 'closed_dates', parse: parseClosedDates, format: formatClosedDates },
   currency: { name: 'currency', parse: parseCurrency },
   smallFee: { name: 'small_fee', parse: parseFee },
   mediumFee: { name: 'medium_fee', parse: parseFee },

@@ -39,6 +39,10 @@ it('writes the phone in a form that a spreadsheet keeps as text', () => {
   expect(formatCells({ phone: '+12125550142' })).toMatchObject({ phone: '(212) 555-0142' });
 });
 
+it('writes a lone closed date in a form that a spreadsheet keeps as text', () => {
+  expect(formatCells({ closedDates: ['2027-07-04'] })).toMatchObject({ closed_dates: '2027-07-04;' });
+});
+
 it('round-trips names made of quotes, delimiters and formula characters', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^['"=+@,;|é1-]{1,6}$/), (name) => {

@@ -1,6 +1,6 @@
 import type { HoursInterval } from '../schemas.ts';
 import { CellError } from './faults.ts';
-import { parseInterval } from './parseInterval.ts';
+import { formatInterval, parseInterval } from './parseInterval.ts';
 
 const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const MONDAY_FIRST_DAY_INDEXES = [1, 2, 3, 4, 5, 6, 0];
@@ -43,15 +43,12 @@ function parseDayRange(text: string): number[] {
 
 function parseIntervals(text: string): HoursInterval[] {
   if (text === 'closed') return [];
-  const intervals = text
-    .split(',')
-    .map(parseInterval)
-    .sort((left, right) => left.open.localeCompare(right.open));
+  const intervals = text.split(',').map(parseInterval);
   const hasOverlap = intervals.some(({ open, close }, index) => {
     const nextInterval = intervals[index + 1];
     return nextInterval !== undefined && (close <= open || close > nextInterval.open);
   });
-  if (hasOverlap) throw new CellError(`has overlapping intervals "${text}"`);
+  if (hasOverlap) throw new CellError(`has overlapping or unordered intervals "${text}"`);
   return intervals;
 }
 
@@ -81,7 +78,7 @@ export function formatHours(days: HoursInterval[][]): string {
   const ranges: { firstDay: string; lastDay: string; intervalsText: string }[] = [];
   for (const dayIndex of MONDAY_FIRST_DAY_INDEXES) {
     const day = DAY_NAMES[dayIndex]?.slice(0, 3) ?? '';
-    const intervalsText = days[dayIndex]?.map(({ open, close }) => `${open}-${close}`).join(', ') || 'closed';
+    const intervalsText = days[dayIndex]?.map(formatInterval).join(', ') || 'closed';
     const previousRange = ranges.at(-1);
     if (previousRange?.intervalsText === intervalsText) {
       previousRange.lastDay = day;

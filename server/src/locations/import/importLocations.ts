@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
-import { runTransaction, type Database, type Executor } from '../../db/client.ts';
+import { acquireAdvisoryLock, runTransaction, type Database, type Executor } from '../../db/client.ts';
 import { users } from '../../db/tables.ts';
 import { locations, type LocationRow } from '../table.ts';
 import { upsertLocations } from '../upsertLocations.ts';
@@ -42,7 +42,7 @@ export function importLocations(
 ): Promise<ImportReport> {
   return runTransaction(database, async (transaction) => {
     // Concurrent imports run in turn, so that each compares its file with current rows.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('holdpoint_location_import'))`);
+    await acquireAdvisoryLock(transaction, 'location_import');
     const existingRows = await transaction.select().from(locations);
     const existingIds = existingRows.map((row) => row.id);
     const { importedLocations, ignoredColumnNames } = parseLocationsFile(fileContent, existingIds);

@@ -3,8 +3,10 @@ import { CellError } from './faults.ts';
 
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?([0-5]\d)|h)?(am|pm)?$/;
 const MERIDIEM_PATTERN = /[ap]m$/;
-/** A leading zero, an hour above 12, or the French "9h". */
-const EXPLICIT_24_HOUR_PATTERN = /^(0|(1[3-9]|2[0-4])([:.]?\d\d)?$)|h/;
+/** An hour that a 12-hour clock lacks: 0, or 13 to 24. */
+const EXCLUSIVE_24_HOUR_PATTERN = /^(00?|1[3-9]|2[0-4])([:.h]?\d\d|h)?$/;
+/** A leading zero or the French "9h". */
+const STYLED_24_HOUR_PATTERN = /^0|h/;
 /** Intervals up to noon, which have none of those marks: "10:00-11:30", "9:00-12:00". */
 const MORNING_INTERVAL_PATTERN = /^(\d\d:\d\d-\d\d|\d:\d\d-12):\d\d$/;
 
@@ -20,13 +22,18 @@ function parseTime(text: string): string {
   return time;
 }
 
-function hasUnambiguousClock(timeTexts: string[]): boolean {
-  const textsWithoutMeridiem = timeTexts.filter((text) => !MERIDIEM_PATTERN.test(text));
-  return (
-    textsWithoutMeridiem.length === 0 ||
-    textsWithoutMeridiem.some((text) => EXPLICIT_24_HOUR_PATTERN.test(text)) ||
-    MORNING_INTERVAL_PATTERN.test(timeTexts.join('-'))
-  );
+/** Without am and pm, 09:00-05:00 and 01:00-05:00 usually end at 5 in the afternoon. */
+function requiresMeridiems({ open, close }: HoursInterval): boolean {
+  const fitsTwelveHourClock = [open, close].every((time) => time >= '01:00' && time < '13:00');
+  return fitsTwelveHourClock && (close < open || open < '05:00');
+}
+
+function isAmbiguous(timeTexts: string[], interval: HoursInterval): boolean {
+  const unmarkedTexts = timeTexts.filter((text) => !MERIDIEM_PATTERN.test(text));
+  if (unmarkedTexts.length === 0 || unmarkedTexts.some((text) => EXCLUSIVE_24_HOUR_PATTERN.test(text))) return false;
+  if (unmarkedTexts.length === 1 || requiresMeridiems(interval)) return true;
+  const has24HourStyle = timeTexts.some((text) => STYLED_24_HOUR_PATTERN.test(text));
+  return !has24HourStyle && !MORNING_INTERVAL_PATTERN.test(timeTexts.join('-'));
 }
 
 /** `text` is in lower case and has no spaces: "09:00-18:00", "9am-6:30pm". */
@@ -36,14 +43,27 @@ export function parseInterval(text: string): HoursInterval {
     throw new CellError(`has an invalid interval "${text}"; write it like 09:00-18:00`);
   }
   const open = parseTime(openText);
-  const close = parseTime(closeText).replace('00:00', '24:00');
-  if (open === '24:00') {
-    throw new CellError('opens at 24:00; write 00:00 on the next day');
+  const close = parseTime(closeText);
+  if (open === '24:00') throw new CellError('opens at 24:00; write 00:00 on the next day');
+  if (open === close)
+    throw new CellError(
+      `opens and closes at the same time in "${text}"; write "24 hours", "closed" or two different times`,
+    );
+
+  const interval = { open, close: close === '00:00' ? '24:00' : close };
+  if (isAmbiguous([openText, closeText], interval)) {
+    throw new CellError(`has an ambiguous interval "${text}"; put am or pm on both times, like 9am-5pm or 7am-2am`);
   }
-  // 09:00-05:00 is more often a mistake for 17:00 than a 20-hour day.
-  const isImplausibleOvernight = close <= open && open < '13:00' && close >= '04:00';
-  if (isImplausibleOvernight || !hasUnambiguousClock([openText, closeText])) {
-    throw new CellError(`has an ambiguous interval "${text}"; write it like 09:00-17:00 or 9am-5pm`);
-  }
-  return { open, close };
+  return interval;
+}
+
+/** `time` is from 01:00 to 12:59. */
+function formatTwelveHourTime(time: string): string {
+  return `${time.replace(/^0/, '')}${time < '12:00' ? 'am' : 'pm'}`;
+}
+
+/** The inverse of `parseInterval`. */
+export function formatInterval(interval: HoursInterval): string {
+  const times = [interval.open, interval.close];
+  return (requiresMeridiems(interval) ? times.map(formatTwelveHourTime) : times).join('-');
 }

@@ -31,6 +31,7 @@ it.each<[Field, string, unknown]>([
   ['phone', '2125550142', '+12125550142'],
   ['closedDates', '', []],
   ['closedDates', '2028-01-01, 2027/12/25; 2028-01-01', ['2027-12-25', '2028-01-01']],
+  ['closedDates', '2027-07-04;', ['2027-07-04']],
   ['closedDates', '12/25/2027', ['2027-12-25']],
   ['closedDates', '25.12.2027', ['2027-12-25']],
   ['closedDates', 'Dec 25, 2027; 1-Jan-2028', ['2027-12-25', '2028-01-01']],
@@ -72,11 +73,14 @@ it.each<[Field, string, string]>([
 it.each<[string, Cells, Field]>([
   ['are swapped', { lat: '-73.9958', lon: '40.7468' }, 'lat'],
   ['lacks its minus sign', { lon: '73.9958' }, 'lon'],
-  ['outside country US', { lat: '0', lon: '0' }, 'lat'],
+  ['outside region NY', { lat: '25', lon: '-140' }, 'lat'],
+  ['outside region WA', { region: 'WA' }, 'lat'],
   ['a border location must be in the US', { kind: 'border', country: 'CA' }, 'kind'],
   ['Ontario is not in country US', { region: 'ON' }, 'region'],
   ['01001 is not in New York', { postalCode: '1001' }, 'postalCode'],
-  ['America/Toronto is not a time zone of country US', { timezone: 'America/Toronto' }, 'timezone'],
+  ['not a time zone of region WA; use America/Los_Angeles', { region: 'WA' }, 'timezone'],
+  ['not a time zone of region BC', { region: 'BC', country: 'CA', timezone: 'America/Toronto' }, 'timezone'],
+  ['not a time zone of region BC', { region: 'BC', country: 'CA', timezone: 'America/Los_Angeles' }, 'timezone'],
   ['at least free_storage_days (14)', { freeStorageDays: '14', holdDays: '7' }, 'holdDays'],
 ])('reports "%s" for %j', (cause, cells, field) => {
   expect(parseRowWith(cells).faults).toContainEqual({ field, message: expect.stringContaining(cause) });

@@ -1,8 +1,8 @@
-import type { Country } from '../schemas.ts';
 import type { LocationRow } from '../table.ts';
-import { COUNTRY_TIMEZONES } from '../timezones.ts';
 import type { Field } from './columns.ts';
+import { isInRegionBounds } from './regionBounds.ts';
 import { REGIONS } from './regions.ts';
+import { isRegionTimezone, listRegionTimezones } from './regionTimezones.ts';
 
 /** A field is absent when its cell could not be parsed; the checks that need it are then skipped. */
 type ParsedFields = Partial<LocationRow>;
@@ -12,22 +12,12 @@ export interface FieldFault {
   message: string;
 }
 
-const COUNTRY_BOUNDS = {
-  US: { south: 18, north: 72, west: -180, east: -66 },
-  CA: { south: 41, north: 84, west: -142, east: -52 },
-};
-
-function isInCountry(lat: number, lon: number, country: Country): boolean {
-  const { south, north, west, east } = COUNTRY_BOUNDS[country];
-  return lat >= south && lat <= north && lon >= west && lon <= east;
-}
-
-function checkCoordinates({ lat, lon, country }: ParsedFields): FieldFault | null {
-  if (lat === undefined || lon === undefined || country === undefined || isInCountry(lat, lon, country)) return null;
-  if (isInCountry(lon, lat, country))
-    return { field: 'lat', message: `latitude ${lat} and longitude ${lon} are swapped` };
-  if (isInCountry(lat, -lon, country)) return { field: 'lon', message: `${lon} lacks its minus sign` };
-  return { field: 'lat', message: `latitude ${lat} and longitude ${lon} are outside country ${country}` };
+function checkCoordinates({ lat, lon, region }: ParsedFields): FieldFault | null {
+  if (lat === undefined || lon === undefined || region === undefined || isInRegionBounds(lat, lon, region)) return null;
+  const coordinates = `latitude ${lat} and longitude ${lon}`;
+  if (isInRegionBounds(lon, lat, region)) return { field: 'lat', message: `${coordinates} are swapped` };
+  if (isInRegionBounds(lat, -lon, region)) return { field: 'lon', message: `${lon} lacks its minus sign` };
+  return { field: 'lat', message: `${coordinates} are outside region ${region}` };
 }
 
 function checkBorderCountry({ kind, country }: ParsedFields): FieldFault | null {
@@ -43,11 +33,10 @@ function checkRegion({ region: regionCode, country, postalCode }: ParsedFields):
   return { field: 'postalCode', message: `${postalCode} is not in ${region.name}` };
 }
 
-/** Neighbouring zones are not interchangeable: Vancouver and Los Angeles differ in winter. */
-function checkTimezone({ timezone, country }: ParsedFields): FieldFault | null {
-  if (timezone === undefined || country === undefined || COUNTRY_TIMEZONES[country].includes(timezone)) return null;
-  const example = country === 'US' ? 'America/New_York' : 'America/Toronto';
-  return { field: 'timezone', message: `${timezone} is not a time zone of country ${country}, such as ${example}` };
+function checkTimezone({ timezone, region }: ParsedFields): FieldFault | null {
+  if (timezone === undefined || region === undefined || isRegionTimezone(timezone, region)) return null;
+  const regionTimezones = listRegionTimezones(region).join(' or ');
+  return { field: 'timezone', message: `${timezone} is not a time zone of region ${region}; use ${regionTimezones}` };
 }
 
 function checkHoldDays({ freeStorageDays = 0, holdDays }: ParsedFields): FieldFault | null {
