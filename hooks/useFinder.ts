@@ -5,11 +5,12 @@ import type { Location } from '@/apis/generated';
 import { NO_FILTERS, type LocationFilters } from '@/lib/locationFilters';
 import { useServices } from '@/services/context';
 import { useDirectoryStore } from '@/store/directory';
-import { restoreOrigin, useSearchStore, type SearchOrigin } from '@/store/search';
+import { refreshPositionOrigin, restoreOrigin, useSearchStore, type SearchOrigin } from '@/store/search';
 
 import { useAndroidBack } from './useAndroidBack';
 import { useFilteredLocations } from './useFilteredLocations';
 import { useNearMe, type NearMe } from './useNearMe';
+import { useOnResume } from './useOnResume';
 import { usePlaceSearch, type PlaceSearch } from './usePlaceSearch';
 
 type ViewMode = 'map' | 'list';
@@ -50,6 +51,7 @@ export function useFinder(): Finder {
   const activeView = search.isEditing ? 'suggestions' : directoryView;
 
   useEffect(() => void restoreOrigin(), []);
+  useOnResume(refreshPositionOrigin);
   useAndroidBack(hasMap && activeView === 'list', () => setViewMode('map'));
 
   return {

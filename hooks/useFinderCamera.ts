@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { fitCameraToPoints, getDefaultCamera, isPointInView, type MapViewport } from '@/lib/cameraFitting';
-import type { MapCamera } from '@/lib/mapCamera';
+import { areCamerasClose, type MapCamera } from '@/lib/mapCamera';
 
 import type { Finder } from './useFinder';
 import { useOnValueChange } from './useOnValueChange';
@@ -14,10 +14,12 @@ type FinderCamera = {
   onCameraChange: (camera: MapCamera) => void;
 };
 
-export function useFinderCamera(finder: Finder, viewport: MapViewport): FinderCamera {
+export function useFinderCamera(finder: Finder, viewport: MapViewport, hasSelection: boolean): FinderCamera {
   const { origin, locations, filters, hasDirectory } = finder;
-  const [cameraTarget, setCameraTarget] = useState(() => getDefaultCamera(origin, locations, viewport));
-  const [camera, setCamera] = useState(cameraTarget);
+  const [defaultCamera, setDefaultCamera] = useState(() => getDefaultCamera(origin, locations, viewport));
+  const [cameraTarget, setCameraTarget] = useState(defaultCamera);
+  const [camera, setCamera] = useState(defaultCamera);
+  const hasUserInteracted = hasSelection || !areCamerasClose(camera, defaultCamera);
 
   function moveCamera(nextCamera: MapCamera): void {
     setCameraTarget(nextCamera);
@@ -25,7 +27,9 @@ export function useFinderCamera(finder: Finder, viewport: MapViewport): FinderCa
   }
 
   function centerOnOrigin(): void {
-    if (origin) moveCamera(getDefaultCamera(origin, locations, viewport));
+    const nextCamera = getDefaultCamera(origin, locations, viewport);
+    setDefaultCamera(nextCamera);
+    moveCamera(nextCamera);
   }
 
   function revealBorderLocations(): void {
@@ -34,9 +38,13 @@ export function useFinderCamera(finder: Finder, viewport: MapViewport): FinderCa
     if (!isAnyInView) moveCamera(fitCameraToPoints(locations, viewport));
   }
 
-  useOnValueChange(origin, centerOnOrigin);
+  useOnValueChange(origin, () => {
+    if (origin?.trigger === 'user' || (origin?.trigger === 'launch' && !hasUserInteracted)) centerOnOrigin();
+  });
   // The zoom around an origin depends on the locations near it.
-  useOnValueChange(hasDirectory, centerOnOrigin);
+  useOnValueChange(hasDirectory, () => {
+    if (origin && !hasUserInteracted) centerOnOrigin();
+  });
   useOnValueChange(filters, revealBorderLocations);
 
   return { camera, cameraTarget, moveCamera, onCameraChange: setCamera };

@@ -1,14 +1,12 @@
 import { openURL } from 'expo-linking';
-import { useState } from 'react';
 
-import { describeFailure } from '@/apis/failure';
 import type { Location } from '@/apis/generated';
 import { formatPhone } from '@/lib/phone';
-import { playSuccessHaptic } from '@/services/haptics';
-import { updateProfile, useCurrentUser } from '@/store/session';
+import { useCurrentUser } from '@/store/session';
 import { showToast } from '@/store/toast';
 
 import { useLocationSummary } from './useLocationSummary';
+import { useProfileUpdate } from './useProfileUpdate';
 import { useSignInLinks } from './useSignInLinks';
 
 type LocationActions = {
@@ -23,21 +21,12 @@ export function useLocationActions(location: Location): LocationActions {
   const user = useCurrentUser();
   const { isDefault } = useLocationSummary(location);
   const { openSignIn } = useSignInLinks();
-  const [isSavingDefault, setIsSavingDefault] = useState(false);
-
-  async function saveDefault(): Promise<void> {
-    setIsSavingDefault(true);
-    const result = await updateProfile({ defaultLocationId: location.id });
-    setIsSavingDefault(false);
-    if (!result.ok) return showToast(describeFailure(result.failure), 'danger');
-    playSuccessHaptic();
-    showToast('Default location saved');
-  }
+  const { saveProfile, isSaving: isSavingDefault } = useProfileUpdate('Default location saved');
 
   function setAsDefault(): void {
     if (!user) openSignIn();
     else if (isDefault) showToast('This is already your default location', 'info');
-    else void saveDefault();
+    else void saveProfile({ defaultLocationId: location.id });
   }
 
   async function callLocation(): Promise<void> {

@@ -7,13 +7,14 @@ type LocationLookup = { status: 'found'; location: Location } | { status: 'loadi
 
 /** The directory lists only active locations; a deactivated one is known through the user's packages. */
 export function useLocationLookup(locationId: string): LocationLookup {
-  const { directory, hasRefreshFailed } = useDirectoryStore();
+  const { directory, isRefreshing, hasRefreshFailed } = useDirectoryStore();
   const location = useLocationById(locationId);
   const arePackagesLoading = usePackageStore(
     (state) => state.ownerId !== null && state.updatedAt === null && !state.hasRefreshFailed,
   );
 
   if (location) return { status: 'found', location };
+  if (isRefreshing) return { status: 'loading' };
   if (hasRefreshFailed) return { status: 'failed' };
   return { status: !directory || arePackagesLoading ? 'loading' : 'not_found' };
 }

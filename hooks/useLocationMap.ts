@@ -29,8 +29,8 @@ export function useLocationMap(finder: Finder, topInset: number): LocationMap {
   const [size, onMapLayout] = useMeasuredSize(useWindowDimensions());
   const [{ height: cardHeight }, onCardLayout] = useMeasuredSize();
   const viewport = { width: size.width, height: size.height, topInset, bottomInset: BOTTOM_CONTROLS_HEIGHT };
-  const { camera, cameraTarget, moveCamera, onCameraChange } = useFinderCamera(finder, viewport);
   const selection = useMapSelection(finder);
+  const { camera, cameraTarget, moveCamera, onCameraChange } = useFinderCamera(finder, viewport, selection.count > 0);
   const isMotionReduced = useReducedMotion();
   const clusterIndex = getClusterIndex(finder.locations);
 

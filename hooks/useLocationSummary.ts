@@ -16,7 +16,7 @@ type LocationSummary = {
   isDefault: boolean;
 };
 
-/** The facts that rows and cards show about a location, formatted for the current user. */
+/** The values that rows and cards show about a location, formatted for the current user. */
 export function useLocationSummary(location: Location): LocationSummary {
   const user = useCurrentUser();
   const origin = useSearchStore((state) => state.origin);

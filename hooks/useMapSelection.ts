@@ -35,7 +35,9 @@ export function useMapSelection({ locations, origin, filters, activeView }: Find
     setSelectedIds([]);
   }
 
-  useOnValueChange(origin, clearSelection);
+  useOnValueChange(origin, () => {
+    if (origin?.trigger === 'user') clearSelection();
+  });
   useOnValueChange(filters, clearSelection);
   useAndroidBack(location !== null && activeView === 'map', clearSelection);
 

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import type { PositionFailure } from '@/services/device/position';
 import { requestPositionOrigin } from '@/store/search';
 
+import { useExclusiveAction } from './useExclusiveAction';
+
 export type NearMe = {
   isLocating: boolean;
   failure: PositionFailure | null;
@@ -11,16 +13,9 @@ export type NearMe = {
 };
 
 export function useNearMe(): NearMe {
-  const [isLocating, setIsLocating] = useState(false);
   const [failure, setFailure] = useState<PositionFailure | null>(null);
-
-  async function locateUser(): Promise<void> {
-    if (isLocating) return;
-    setFailure(null);
-    setIsLocating(true);
-    setFailure(await requestPositionOrigin());
-    setIsLocating(false);
-  }
+  // `failure` stays set during a retry: iOS can freeze when a modal is presented while it is being dismissed.
+  const [locateUser, isLocating] = useExclusiveAction(async () => setFailure(await requestPositionOrigin()));
 
   return { isLocating, failure, locateUser, dismissFailure: () => setFailure(null) };
 }

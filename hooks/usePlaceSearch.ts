@@ -6,7 +6,7 @@ import { clearOrigin, setSearchedPlace, useSearchStore } from '@/store/search';
 
 import { useAndroidBack } from './useAndroidBack';
 
-type Draft = { text: string; places: GeocodeResult[]; submitProblem: 'not_found' | 'ambiguous' | null };
+type Draft = { text: string; places: GeocodeResult[]; submitError: 'not_found' | 'ambiguous' | null };
 
 export type PlaceSearch = Draft & {
   /** True from focus until a place is chosen or the search is cancelled, whether or not the keyboard is open. */
@@ -25,7 +25,7 @@ export function usePlaceSearch(): PlaceSearch {
   const isEditing = draft !== null;
 
   function changeText(text: string): void {
-    setDraft({ text, places: text.trim() === '' ? [] : suggestPlaces(text), submitProblem: null });
+    setDraft({ text, places: text.trim() === '' ? [] : suggestPlaces(text), submitError: null });
   }
 
   function startEditing(): void {
@@ -46,9 +46,9 @@ export function usePlaceSearch(): PlaceSearch {
     if (!draft || draft.text.trim() === '') return stopEditing();
 
     const places = geocodeQuery(draft.text);
-    if (places.length > 1) setDraft({ ...draft, places, submitProblem: 'ambiguous' });
+    if (places.length > 1) setDraft({ ...draft, places, submitError: 'ambiguous' });
     else if (places[0]) selectPlace(places[0]);
-    else setDraft({ ...draft, submitProblem: 'not_found' });
+    else setDraft({ ...draft, submitError: 'not_found' });
   }
 
   function clearSearch(): void {
@@ -58,6 +58,6 @@ export function usePlaceSearch(): PlaceSearch {
 
   useAndroidBack(isEditing, stopEditing);
 
-  const content = draft ?? { text: origin?.label ?? '', places: [], submitProblem: null };
+  const content = draft ?? { text: origin?.label ?? '', places: [], submitError: null };
   return { ...content, isEditing, startEditing, stopEditing, changeText, submitQuery, selectPlace, clearSearch };
 }

@@ -14,6 +14,9 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 export const TILE_SIZE = 256;
 
+const CENTER_TOLERANCE = 48;
+const ZOOM_TOLERANCE = 1;
+
 function getPointsPerDegree(zoom: number): number {
   return (TILE_SIZE * 2 ** zoom) / 360;
 }
@@ -30,6 +33,12 @@ function unprojectLatitude(ordinate: number): number {
 export function getOffsetFromCenter(camera: MapCamera, { lat, lon }: Coordinates): ViewOffset {
   const scale = getPointsPerDegree(camera.zoom);
   return { x: (lon - camera.lon) * scale, y: (projectLatitude(camera.lat) - projectLatitude(lat)) * scale };
+}
+
+/** Allows for a native map settling slightly off the camera that it was given. */
+export function areCamerasClose(first: MapCamera, second: MapCamera): boolean {
+  const { x, y } = getOffsetFromCenter(first, second);
+  return Math.hypot(x, y) < CENTER_TOLERANCE && Math.abs(first.zoom - second.zoom) < ZOOM_TOLERANCE;
 }
 
 /** Moves the centre by `offset` and keeps the zoom. */

@@ -12,6 +12,7 @@ type DirectoryState = {
   etag: string | null;
   /** When the server last confirmed `directory`. */
   updatedAt: string | null;
+  isRefreshing: boolean;
   hasRefreshFailed: boolean;
 };
 
@@ -19,6 +20,7 @@ export const useDirectoryStore = create<DirectoryState>(() => ({
   directory: null,
   etag: null,
   updatedAt: null,
+  isRefreshing: false,
   hasRefreshFailed: false,
 }));
 
@@ -27,6 +29,7 @@ let latestRequest: Promise<unknown> | null = null;
 /** Revalidates the directory. Of overlapping calls, only the latest applies its response. */
 export async function refreshDirectory(): Promise<void> {
   const { directory, etag } = useDirectoryStore.getState();
+  useDirectoryStore.setState({ isRefreshing: true });
   if (!directory) useDirectoryStore.setState({ hasRefreshFailed: false });
 
   const request = fetchDirectory(etag);
@@ -35,11 +38,11 @@ export async function refreshDirectory(): Promise<void> {
   if (request !== latestRequest) return;
 
   if (!result.ok) {
-    useDirectoryStore.setState({ hasRefreshFailed: true });
+    useDirectoryStore.setState({ isRefreshing: false, hasRefreshFailed: true });
     return;
   }
   const updatedAt = new Date().toISOString();
-  useDirectoryStore.setState({ ...result.data, updatedAt, hasRefreshFailed: false });
+  useDirectoryStore.setState({ ...result.data, updatedAt, isRefreshing: false, hasRefreshFailed: false });
   const cacheWrite = result.data
     ? writeDirectoryCache(result.data, updatedAt)
     : writeDirectoryRevalidation(etag, updatedAt);

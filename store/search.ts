@@ -13,8 +13,10 @@ import { logFailure } from '@/services/errorLog';
 
 import { createPersistedValue } from './storage/persistedValue';
 
+type OriginTrigger = 'user' | 'launch' | 'resume';
+
 /** The point from which distances are measured. */
-export type SearchOrigin = GeocodeResult & { source: 'search' | 'position' };
+export type SearchOrigin = GeocodeResult & { source: 'search' | 'position'; trigger: OriginTrigger };
 
 type SearchState = { origin: SearchOrigin | null; radiusKm: number };
 
@@ -28,7 +30,7 @@ const persistedLastSearch = createPersistedValue({
 });
 
 function setOrigin(origin: SearchOrigin | null): void {
-  useSearchStore.setState({ origin, radiusKm: DEFAULT_RADIUS_KM });
+  useSearchStore.setState(origin?.trigger === 'resume' ? { origin } : { origin, radiusKm: DEFAULT_RADIUS_KM });
 }
 
 export function setSearchRadius(radiusKm: number): void {
@@ -36,7 +38,7 @@ export function setSearchRadius(radiusKm: number): void {
 }
 
 export async function setSearchedPlace(place: GeocodeResult): Promise<void> {
-  setOrigin({ ...place, source: 'search' });
+  setOrigin({ ...place, source: 'search', trigger: 'user' });
   await persistedLastSearch.write(place).catch(logFailure('Storing the last search'));
 }
 
@@ -45,26 +47,35 @@ export async function clearOrigin(): Promise<void> {
   await persistedLastSearch.remove().catch(logFailure('Removing the last search'));
 }
 
-/** Discards the result when the origin changed while `request` was pending. */
-async function applyPositionRequest(request: Promise<PositionResult>): Promise<PositionFailure | null> {
+/** Discards the result when the user changed the origin while `request` was pending. */
+async function applyPositionRequest(
+  request: Promise<PositionResult>,
+  trigger: OriginTrigger,
+): Promise<PositionFailure | null> {
   const originBeforeRequest = useSearchStore.getState().origin;
   const result = await request.catch(logFailure('Reading the position'));
-  if (useSearchStore.getState().origin !== originBeforeRequest) return null;
+  const { origin } = useSearchStore.getState();
+  if (origin !== originBeforeRequest && (origin === null || origin.trigger === 'user')) return null;
   if (result?.status !== 'located') return result?.status ?? 'timeout';
 
-  setOrigin({ ...result.coordinates, label: 'Your location', isApproximate: false, source: 'position' });
+  setOrigin({ ...result.coordinates, label: 'Your location', isApproximate: false, source: 'position', trigger });
   return null;
 }
 
 /** Makes the device's position the origin, asking for permission if necessary. */
 export function requestPositionOrigin(): Promise<PositionFailure | null> {
-  return applyPositionRequest(requestPosition());
+  return applyPositionRequest(requestPosition(), 'user');
 }
 
 /** Sets the first origin of a launch: the last search, then the position if permission is already granted. */
 export async function restoreOrigin(): Promise<void> {
   const lastSearch = await persistedLastSearch.read();
   if (useSearchStore.getState().origin) return;
-  if (lastSearch) setOrigin({ ...lastSearch, source: 'search' });
-  await applyPositionRequest(getPositionIfPermitted());
+  if (lastSearch) setOrigin({ ...lastSearch, source: 'search', trigger: 'launch' });
+  await applyPositionRequest(getPositionIfPermitted(), 'launch');
+}
+
+export async function refreshPositionOrigin(): Promise<void> {
+  if (useSearchStore.getState().origin?.source !== 'position') return;
+  await applyPositionRequest(getPositionIfPermitted(), 'resume');
 }

@@ -18,7 +18,12 @@ export default function MapRoute(): ReactElement {
       {activeView === 'list' && (hasDirectory ? <LocationListView finder={finder} /> : <LocationListSkeleton />)}
       {activeView === 'error' && <DirectoryError />}
       {nearMe.failure && (
-        <PositionFailureDialog failure={nearMe.failure} onRetry={nearMe.locateUser} onDismiss={nearMe.dismissFailure} />
+        <PositionFailureDialog
+          failure={nearMe.failure}
+          isRetrying={nearMe.isLocating}
+          onRetry={nearMe.locateUser}
+          onDismiss={nearMe.dismissFailure}
+        />
       )}
     </FinderLayout>
   );

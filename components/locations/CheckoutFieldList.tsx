@@ -10,11 +10,10 @@ type CheckoutFieldListProps = { fields: CheckoutField[] };
 
 /** The last copied field stays marked, so the user finds the next one on returning from the checkout. */
 export function CheckoutFieldList({ fields }: CheckoutFieldListProps): ReactElement {
-  const [copiedLabel, setCopiedLabel] = useState<string | null>(null);
+  const [lastCopy, setLastCopy] = useState<{ label: string; isCopied: boolean } | null>(null);
 
   async function copyField({ label, value }: CheckoutField): Promise<void> {
-    const isCopied = await copyText(value, label);
-    setCopiedLabel(isCopied ? label : null);
+    setLastCopy({ label, isCopied: await copyText(value, label) });
   }
 
   return (
@@ -34,7 +33,12 @@ export function CheckoutFieldList({ fields }: CheckoutFieldListProps): ReactElem
               <AppText variant="caption">{field.label}</AppText>
               <AppText>{field.value}</AppText>
             </View>
-            {copiedLabel === field.label && <Badge label="Copied" tone="success" />}
+            {lastCopy?.label === field.label &&
+              (lastCopy.isCopied ? (
+                <Badge label="Copied" tone="success" />
+              ) : (
+                <Badge label="Not copied" tone="danger" />
+              ))}
             <Icon name="content-copy" size={20} color="textLink" />
           </Touchable>
         </Fragment>

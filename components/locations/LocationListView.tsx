@@ -26,7 +26,7 @@ export function LocationListView({ finder }: LocationListViewProps): ReactElemen
   return (
     <LegendList
       // A new search or filter starts at the top.
-      key={JSON.stringify([origin, filters])}
+      key={JSON.stringify([origin?.label, filters])}
       data={list.locations}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <LocationRow location={item} onPress={finder.openLocation} />}

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Location } from '@/apis/generated';
 import { NavigationBar, Screen } from '@/components/core';
+import { useCloseOnNavigation } from '@/hooks/useCloseOnNavigation';
 import { useDirectoryStore } from '@/store/directory';
 
 import { DirectoryError } from './DirectoryError';
@@ -22,6 +23,7 @@ type LocationPickerProps = {
 export function LocationPicker({ isVisible, title, onClose, ...listProps }: LocationPickerProps): ReactElement {
   const { directory, hasRefreshFailed } = useDirectoryStore();
   const isMotionReduced = useReducedMotion();
+  useCloseOnNavigation(isVisible, onClose);
 
   return (
     <Modal

@@ -12,13 +12,13 @@ type LocationPickerRowProps = { location: Location; isSelected: boolean; onSelec
 
 export function LocationPickerRow({ location, isSelected, onSelect }: LocationPickerRowProps): ReactElement {
   const { address, distance, hasBorderBadge, isDefault } = useLocationSummary(location);
-  const facts = [isDefault && 'Your default', hasBorderBadge && 'Border', distance].filter(Boolean);
+  const detailLabels = [isDefault && 'Your default', hasBorderBadge && 'Border', distance].filter(Boolean);
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={[location.name, address, ...facts].join(', ')}
+      accessibilityLabel={[location.name, address, ...detailLabels].join(', ')}
       onPress={() => onSelect(location)}
       style={styles.row}
     >
@@ -28,9 +28,9 @@ export function LocationPickerRow({ location, isSelected, onSelect }: LocationPi
         subtitle={address}
         trailing={isSelected && <Icon name="check-circle" color="textLink" />}
       >
-        {facts.length > 0 && (
+        {detailLabels.length > 0 && (
           <AppText variant="caption" color={isDefault ? 'money' : 'textSecondary'}>
-            {facts.join(' · ')}
+            {detailLabels.join(' · ')}
           </AppText>
         )}
       </ListRow>

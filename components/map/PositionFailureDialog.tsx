@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/core';
@@ -11,10 +12,21 @@ const FAILURE_TEXTS: Record<PositionFailure, { title: string; advice: string }> 
   timeout: { title: 'Couldn’t find your location', advice: 'Try again in a moment' },
 };
 
-type PositionFailureDialogProps = { failure: PositionFailure; onRetry: () => void; onDismiss: () => void };
+type PositionFailureDialogProps = {
+  failure: PositionFailure;
+  isRetrying: boolean;
+  onRetry: () => void;
+  onDismiss: () => void;
+};
 
-export function PositionFailureDialog({ failure, onRetry, onDismiss }: PositionFailureDialogProps): ReactElement {
+export function PositionFailureDialog({
+  failure,
+  isRetrying,
+  onRetry,
+  onDismiss,
+}: PositionFailureDialogProps): ReactElement {
   const { openSystemSettings } = useServices();
+  const isFocused = useIsFocused();
   const { title, advice } = FAILURE_TEXTS[failure];
   const isBlocked = failure === 'blocked';
 
@@ -25,7 +37,8 @@ export function PositionFailureDialog({ failure, onRetry, onDismiss }: PositionF
 
   return (
     <ConfirmDialog
-      isVisible
+      isVisible={isFocused}
+      isConfirming={isRetrying}
       icon="location-off"
       title={title}
       message={`${advice}, or search by postal code or city.`}

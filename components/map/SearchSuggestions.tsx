@@ -16,10 +16,10 @@ export function SearchSuggestions({ search, onLocate }: SearchSuggestionsProps):
 
   return (
     <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {search.submitProblem === 'not_found' && (
+      {search.submitError === 'not_found' && (
         <Notice tone="danger" icon="error-outline" message="Postcode not recognised" />
       )}
-      {search.submitProblem === 'ambiguous' && (
+      {search.submitError === 'ambiguous' && (
         <Notice tone="info" icon="help-outline" message="Which one do you mean?" />
       )}
       <View>

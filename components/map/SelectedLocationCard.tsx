@@ -54,7 +54,7 @@ export function SelectedLocationCard({
             <AppText variant="heading" role="heading" numberOfLines={2} style={styles.name}>
               {location.name}
             </AppText>
-            <View style={styles.facts}>
+            <View style={styles.detailLabels}>
               {hasBorderBadge && <Badge label="Border" tone="warning" />}
               <AppText variant="caption">
                 {distance ?? `${location.city}, ${location.region}`}
@@ -90,7 +90,13 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
   name: { marginRight: spacing.xxl, fontSize: 18, lineHeight: 23 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  detailLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   closeButton: { position: 'absolute', top: 6, right: spacing.xs },
 });

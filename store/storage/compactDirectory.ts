@@ -29,7 +29,11 @@ function createInterner<Value>(distinctValues: Value[]): (value: Value) => numbe
 
   return (value) => {
     const json = JSON.stringify(value);
-    const index = indexByJson.get(json) ?? distinctValues.push(value) - 1;
+    const existingIndex = indexByJson.get(json);
+    if (existingIndex !== undefined) return existingIndex;
+
+    const index = distinctValues.length;
+    distinctValues.push(value);
     indexByJson.set(json, index);
     return index;
   };
@@ -65,7 +69,8 @@ export function expandDirectory(compact: CompactDirectory): Directory | null {
     const prices = compact.distinctPrices[location.prices];
     const terms = compact.distinctTerms[termsIndex];
     if (!hours || !prices || !terms) return null;
-    locations.push({ ...location, ...terms, hours, prices });
+    // Unlike a spread, this gives every location the same hidden class, which keeps later property reads fast.
+    locations.push(Object.assign({}, location, terms, { hours, prices }));
   }
   return { locations, timezoneOffsets: compact.timezoneOffsets };
 }

@@ -82,6 +82,15 @@ describe('a link to Location Details', () => {
     expect(screen.getByRole('heading', { name: 'Tyee Parcel Stop' })).toBeOnTheScreen();
   });
 
+  it('shows a skeleton while a cache without the location is revalidated', async () => {
+    await launchFinder({ locations: [] });
+    const server = createServer();
+
+    await server.delayResponses(() => launchApp(server, { url: '/location/tyee' }));
+
+    expect(screen.getByRole('progressbar', { name: 'Loading location' })).toBeOnTheScreen();
+  });
+
   it('leads from an unknown ID to the map', async () => {
     const { getPathname } = await launchFinder({ url: '/location/unknown' });
 

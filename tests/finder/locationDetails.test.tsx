@@ -55,6 +55,16 @@ describe('shipping address', () => {
     expect(setStringAsync).toHaveBeenCalledWith('Tremblay K7M2Q9XD');
   });
 
+  it('marks a field that could not be copied', async () => {
+    await launchAsShopper();
+    await pressButton('Copy one field at a time');
+    jest.mocked(setStringAsync).mockResolvedValueOnce(false);
+
+    await pressButton(/^Copy City/);
+
+    expect(screen.getByText('Not copied')).toBeOnTheScreen();
+  });
+
   it('marks the field that was copied last', async () => {
     await launchAsShopper();
     await pressButton('Copy one field at a time');

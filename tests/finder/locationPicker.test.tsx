@@ -1,6 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { BORDER_LOCATION, enterText, pressButton, pressControl, STANDARD_LOCATION } from '@/tests/support';
+import { TAB_ROLE } from '@/constants/accessibility';
+import {
+  BORDER_LOCATION,
+  enterText,
+  pressButton,
+  pressControl,
+  settleScreen,
+  STANDARD_LOCATION,
+} from '@/tests/support';
 import { buildLocation } from '@/tests/support/locationBuilders';
 
 import { getListedNames, launchFinder, submitSearch } from './support';
@@ -15,7 +24,7 @@ async function openPicker() {
     user: { defaultLocationId: STANDARD_LOCATION.id },
   });
   await submitSearch('V6B');
-  await pressControl('tab', 'Profile');
+  await pressControl(TAB_ROLE, 'Profile');
   await pressButton(/^Default location/);
 }
 
@@ -45,4 +54,13 @@ it('says when nothing matches', async () => {
   await enterText(SEARCH_LABEL, 'zzz');
 
   expect(screen.getByText('No matching locations')).toBeOnTheScreen();
+});
+
+it('closes when a link opens another screen', async () => {
+  await openPicker();
+
+  act(() => router.push('/location/tyee'));
+  await settleScreen();
+
+  expect(screen.queryByLabelText(SEARCH_LABEL, { includeHiddenElements: true })).toBeNull();
 });

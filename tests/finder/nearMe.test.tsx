@@ -1,11 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 
-import type { Coordinates } from '@/lib/coordinates';
-import { advanceTime, pressButton } from '@/tests/support';
+import { advanceTime, pressButton, resumeApp } from '@/tests/support';
 import { mockPosition } from '@/tests/support/position';
 
-import { getListedNames, getMapProps, launchFinder, matchCoordinates, submitSearch, ZIP_10001 } from './support';
+import {
+  getListedNames,
+  getMapProps,
+  launchFinder,
+  matchCoordinates,
+  moveMap,
+  submitSearch,
+  ZIP_10001,
+} from './support';
 
 const VANCOUVER = { lat: 49.28, lon: -123.12 };
 
@@ -46,8 +53,7 @@ it('starts at the position when permission is already granted', async () => {
 
 it('keeps a search made while the position was pending', async () => {
   await launchFinder();
-  const currentPosition = new Promise<Coordinates>((resolve) => setTimeout(resolve, 5000, VANCOUVER));
-  mockPosition({ permission: 'grantable', currentPosition });
+  mockPosition({ permission: 'grantable', currentPosition: VANCOUVER, delayMs: 5000 });
   await pressButton('Near me');
 
   await submitSearch('10001');
@@ -111,4 +117,63 @@ it('reports a timeout after 10 seconds', async () => {
   await advanceTime(10_000);
 
   expect(screen.getByText('Couldn’t find your location')).toBeOnTheScreen();
+});
+
+it('keeps the dialog open during a retry', async () => {
+  await launchFinder();
+  await pressButton('Near me');
+  mockPosition({ permission: 'grantable' });
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy();
+});
+
+describe('a position that arrives 5 seconds after launch', () => {
+  function launchWithSlowPosition() {
+    mockPosition({ permission: 'granted', currentPosition: VANCOUVER, delayMs: 5000 });
+    return launchFinder();
+  }
+
+  it('does not move a map that the user has panned', async () => {
+    await launchWithSlowPosition();
+    moveMap({ ...ZIP_10001, zoom: 10 });
+    const { cameraTarget } = getMapProps();
+
+    await advanceTime(5000);
+
+    expect(getMapProps().cameraTarget).toBe(cameraTarget);
+  });
+
+  it('adds the distance to an open card', async () => {
+    await launchWithSlowPosition();
+    await pressButton(/^Tyee Parcel Stop/);
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('33 km · From US$4.00')).toBeOnTheScreen();
+  });
+});
+
+describe('resuming in another city', () => {
+  async function launchAndResumeInNewYork() {
+    mockPosition({ permission: 'granted', currentPosition: VANCOUVER });
+    await launchFinder();
+    mockPosition({ permission: 'granted', currentPosition: ZIP_10001 });
+    await resumeApp();
+  }
+
+  it('lists the locations near the new position', async () => {
+    await launchAndResumeInNewYork();
+
+    await pressButton('Show list');
+
+    expect(getListedNames()).toEqual(['Chelsea Print & Copy']);
+  });
+
+  it('does not move the camera', async () => {
+    await launchAndResumeInNewYork();
+
+    expect(getMapProps().cameraTarget).toMatchObject(VANCOUVER);
+  });
 });

@@ -7,7 +7,8 @@ type PositionScenario = {
   permission: 'granted' | 'grantable' | 'denied' | 'blocked';
   areServicesEnabled?: boolean;
   /** When absent, the request never settles. */
-  currentPosition?: Coordinates | Promise<Coordinates>;
+  currentPosition?: Coordinates;
+  delayMs?: number;
   lastKnownPosition?: Coordinates;
 };
 
@@ -16,7 +17,7 @@ function buildPosition({ lat, lon }: Coordinates) {
 }
 
 export function mockPosition(scenario: PositionScenario) {
-  const { permission, areServicesEnabled = true, currentPosition, lastKnownPosition } = scenario;
+  const { permission, areServicesEnabled = true, currentPosition, delayMs, lastKnownPosition } = scenario;
   const buildPermission = (granted: boolean) =>
     ({ granted, canAskAgain: permission !== 'blocked' }) as ExpoLocation.LocationPermissionResponse;
   const mockedLocation = jest.mocked(ExpoLocation);
@@ -31,6 +32,7 @@ export function mockPosition(scenario: PositionScenario) {
   );
   mockedLocation.getCurrentPositionAsync.mockImplementation(async () => {
     if (!areServicesEnabled) throw new Error('Location request failed due to unsatisfied device settings');
-    return buildPosition(await (currentPosition ?? new Promise<never>(jest.fn())));
+    if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return currentPosition ? buildPosition(currentPosition) : new Promise<never>(jest.fn());
   });
 }
