@@ -9,6 +9,10 @@ it.each([' Shopper@Example.com ', '\u202Ashopper@example.com\u202C\u00A0', 'shop
   },
 );
 
+it.each(['a&b@example.com', 'a@example.xn--p1ai'])('accepts the email %j', (email) => {
+  expect(emailSchema.parse(email)).toBe(email);
+});
+
 it.each(['shopper', 'shopper@example', 'shop per@example.com'])('rejects the email %j', (email) => {
   expect(emailSchema.safeParse(email).error?.issues[0]?.message).toMatch(/name@example.com/);
 });

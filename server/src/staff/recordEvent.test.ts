@@ -107,6 +107,29 @@ describe('a repeated eventId', () => {
   });
 });
 
+describe('an event with null fields', () => {
+  const NULL_FIELDS = { occurredAt: null, note: null, packageSize: null, pickupCode: null, identityChecked: null };
+
+  it.each([
+    ['expected', ARRIVAL],
+    ['arrived', PICKUP_BY_IDENTITY],
+    ['arrived', RETURN],
+  ] as const)('is accepted for an %s package: %j', async (status, fields) => {
+    const user = await createUser(server);
+
+    const response = await postEvent(user, await createPackage(user, { status }), { ...NULL_FIELDS, ...fields });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('is a repeat of the same event without them', async () => {
+    const event = buildEvent(await createUser(server), await buildNewPackage(server), ARRIVAL);
+    await sendEvent(event);
+
+    expect((await sendEvent({ ...NULL_FIELDS, ...event })).status).toBe(200);
+  });
+});
+
 describe('concurrent events on one package', () => {
   it('have one winner among arrivals of an unsaved package', async () => {
     const user = await createUser(server);

@@ -42,7 +42,7 @@ const pickupEventSchema = z
     ...commonEventFields,
     status: z.literal('picked_up'),
     pickupCode: sixDigitCodeSchema.optional(),
-    identityChecked: z.boolean().optional(),
+    identityChecked: z.boolean().optional().openapi({ description: 'When true, `pickupCode` is not compared.' }),
   })
   .refine((event) => event.pickupCode !== undefined || event.identityChecked === true, {
     path: ['pickupCode'],
@@ -51,11 +51,20 @@ const pickupEventSchema = z
 
 const returnEventSchema = z.strictObject({ ...commonEventFields, status: z.literal('returned') });
 
+/** Many JSON serializers write an unset field as null. */
+function omitNullFields(body: unknown): unknown {
+  if (typeof body !== 'object' || body === null) return body;
+  return Object.fromEntries(Object.entries(body).filter(([, value]) => value !== null));
+}
+
 export const staffEventSchema = z
-  .discriminatedUnion('status', [arrivalEventSchema, pickupEventSchema, returnEventSchema], {
-    error: 'status must be arrived, picked_up or returned.',
-  })
-  .openapi('StaffEvent');
+  .preprocess(
+    omitNullFields,
+    z.discriminatedUnion('status', [arrivalEventSchema, pickupEventSchema, returnEventSchema], {
+      error: 'status must be arrived, picked_up or returned.',
+    }),
+  )
+  .openapi('StaffEvent', { description: 'A field whose value is null counts as omitted.' });
 
 const packageSummarySchema = z.object({
   packageId: z.uuid(),
@@ -92,7 +101,6 @@ export const staffPackageListSchema = z
   .object({ packages: z.array(staffPackageSchema), nextCursor: z.string().nullable() })
   .openapi('StaffPackageList');
 
-export type ArrivalEvent = z.infer<typeof arrivalEventSchema>;
 export type StaffEvent = z.infer<typeof staffEventSchema>;
 export type PackageSummary = z.infer<typeof packageSummarySchema>;
 export type StaffEventResult = z.infer<typeof staffEventResultSchema>;

@@ -8,13 +8,20 @@ const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_NAME_LENGTH = 80;
 
+/**
+ * An RFC 5322 dot-atom at a domain whose last label is alphabetic or Punycode. zod's own rule, which the app would
+ * generate from `format: 'email'`, rejects valid addresses such as a&b@example.com.
+ */
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@(?:[A-Za-z\d][A-Za-z\d-]*\.)+(?:[A-Za-z]{2,}|xn--[a-z\d-]+)$/;
+
 export const emailSchema = z
   .string('Enter a valid email address.')
   .overwrite((email) => normalizeIdentifier(email).toLowerCase())
   .min(1)
   .max(MAX_EMAIL_LENGTH)
-  .refine((email) => z.regexes.email.test(email), 'Enter a valid email address.')
-  .openapi('Email', { format: 'email' });
+  .regex(EMAIL_PATTERN)
+  .openapi('Email');
 
 export const passwordSchema = z
   .string('Enter a password.')
