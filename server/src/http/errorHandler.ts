@@ -14,13 +14,16 @@ function createValidationError({ issues }: ZodError): ApiError {
   return new ApiError('validation_failed', issues[0]?.message ?? 'The request is not valid.', { fieldErrors });
 }
 
+function createBodyError(message: string): ApiError {
+  return new ApiError('validation_failed', message, { fieldErrors: {} });
+}
+
 export function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) return createValidationError(error);
   // Hono's validators throw this for a malformed body or an unsupported media type.
   if (error instanceof HTTPException) {
-    const message = 'The body must be valid JSON, sent as Content-Type: application/json.';
-    return new ApiError('validation_failed', message, { fieldErrors: {} });
+    return createBodyError('The body must be valid JSON, sent as Content-Type: application/json.');
   }
   if (isTransientDatabaseError(error)) {
     return new ApiError('service_unavailable', 'Holdpoint is unavailable right now. Try again in a moment.');
@@ -33,7 +36,11 @@ export function getErrorHeaders({ details }: ApiError): Record<string, string> {
 }
 
 export function respondWithError(error: Error, context: Context<AppEnv>): Response {
-  const apiError = convertToApiError(error);
+  const { incoming } = context.env;
+  const isBodyTruncated = incoming.destroyed && !incoming.complete;
+  const apiError = isBodyTruncated
+    ? createBodyError('The connection closed before the body was complete.')
+    : convertToApiError(error);
   const { code, message } = apiError;
   const { fieldErrors, existingPackage } = apiError.details;
   const body: ErrorResponse = { code, message, requestId: context.get('requestId'), fieldErrors, existingPackage };
