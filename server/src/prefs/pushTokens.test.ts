@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import type { ApiClient } from '../../tests/apiClient.ts';
+import { countStatuses, type ApiClient } from '../../tests/apiClient.ts';
 import { createPackage } from '../../tests/packageFixtures.ts';
 import { listPackageMessages } from '../../tests/sentMessages.ts';
 import { startTestServer } from '../../tests/testServer.ts';
@@ -70,4 +70,18 @@ describe('push notifications', () => {
     expect(await listNotifiedTokens(previousUser)).toEqual([]);
     expect(await listNotifiedTokens(nextUser)).toEqual([token]);
   });
+});
+
+it('lets two sessions exchange their push tokens concurrently', async () => {
+  const users = [await createUser(server), await createUser(server)];
+  const tokens = [await registerDevice(users[0]!.client), await registerDevice(users[1]!.client)];
+
+  for (let exchangeIndex = 0; exchangeIndex < 20; exchangeIndex++) {
+    tokens.reverse();
+    const statusCounts = await countStatuses(2, (index) =>
+      users[index]!.client.put('/prefs', { pushToken: tokens[index], pushPlatform: 'ios' }),
+    );
+
+    expect(statusCounts).toEqual({ 200: 2 });
+  }
 });

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 
 import type { Session } from '../auth/sessions.ts';
 import { acquireAdvisoryLock, runTransaction, type Executor, type Transaction } from '../db/client.ts';
@@ -35,6 +35,13 @@ async function setPushToken(
   const noDevice = { pushToken: null, pushPlatform: null };
   if (pushToken) {
     await acquireAdvisoryLock(transaction, pushToken);
+    // Both rows are locked in ID order, so two sessions that exchange their tokens cannot deadlock.
+    await transaction
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(or(eq(sessions.id, sessionId), eq(sessions.pushToken, pushToken)))
+      .orderBy(sessions.id)
+      .for('update');
     await transaction.update(sessions).set(noDevice).where(eq(sessions.pushToken, pushToken));
   }
   const device = pushToken ? { pushToken, pushPlatform } : noDevice;
