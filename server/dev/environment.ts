@@ -5,9 +5,13 @@ import { z } from 'zod';
 
 import { parseEnvironment, portSchema, readDatabaseUrl } from '../src/config.ts';
 
-/** Returns DATABASE_URL from the environment, or else from .env.example. */
+/** Sets the variables of .env.example that the environment lacks, unless NODE_ENV is production. */
+export function loadDevDefaults(): void {
+  if (process.env.NODE_ENV !== 'production') loadEnvFile(fileURLToPath(new URL('../.env.example', import.meta.url)));
+}
+
 export function getDevDatabaseUrl(): string {
-  loadEnvFile(fileURLToPath(new URL('../.env.example', import.meta.url)));
+  loadDevDefaults();
   return readDatabaseUrl(process.env);
 }
 

@@ -23,12 +23,15 @@ describe('the operator CLI', PROCESS_TEST_OPTIONS, () => {
     expect(await database.$count(locations)).toBeGreaterThan(0);
   });
 
-  it('reports a missing file in one line', async () => {
+  it('reports a missing file without a stack', async () => {
     const { url } = await createTestDatabase();
 
     const result = await runCli(url, 'import-locations', 'missing.csv');
 
-    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^Cannot access .*missing\.csv'\n$/) });
+    expect(result).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^Database: .*\nCannot access .*missing\.csv'\n$/),
+    });
   });
 
   it('prints only the new staff key', async () => {
@@ -36,6 +39,16 @@ describe('the operator CLI', PROCESS_TEST_OPTIONS, () => {
 
     expect((await runCli(url, 'create-staff-key', '--all-locations')).stdout).toMatch(/^hpk_[\w-]{43}\n$/);
   });
+
+  it.each(['migrate', 'import-locations locations.csv', 'create-staff-key --all-locations', 'revoke-staff-key hpk_1'])(
+    'names the database, without its credentials, for %s',
+    async (command) => {
+      const { url } = await createTestDatabase();
+      const { host, pathname } = new URL(url);
+
+      expect((await runCli(url, ...command.split(' '))).stderr).toContain(`Database: ${host}${pathname}\n`);
+    },
+  );
 
   it('creates no staff key without a scope', async () => {
     const { database, url } = await createTestDatabase();

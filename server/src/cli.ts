@@ -20,6 +20,12 @@ function withMigratedDatabase<Result>(callback: (database: Database) => Promise<
   });
 }
 
+/** For the commands that change data. It writes to stderr, because scripts read a command's result from stdout. */
+function printTargetDatabase(): void {
+  const { host, pathname } = new URL(readDatabaseUrl(process.env));
+  console.error(`Database: ${host}${pathname}`);
+}
+
 /** npm runs a script in the package's directory and passes the caller's as INIT_CWD. */
 function resolveFilePath(file: string): string {
   return resolve(process.env.INIT_CWD ?? '', file);
@@ -39,6 +45,7 @@ const program = new Command('operator').description('Manages the Holdpoint datab
 program
   .command('migrate')
   .description('apply pending migrations')
+  .hook('preAction', printTargetDatabase)
   .action(async () => {
     await withDatabase(readDatabaseUrl(process.env), migrateDatabase);
     console.log('The database is up to date.');
@@ -49,6 +56,7 @@ program
   .description('add and update locations from a CSV file')
   .argument('<file>', 'the CSV file', resolveFilePath)
   .option('--dry-run', 'report the changes without saving them', false)
+  .hook('preAction', printTargetDatabase)
   .action(async (filePath: string, { dryRun }: { dryRun: boolean }) => {
     const fileBytes = await readFile(filePath).catch(throwFileError);
     const report = await withMigratedDatabase((database) => importLocations(database, fileBytes, { isDryRun: dryRun }));
@@ -70,6 +78,7 @@ program
   .description('print a new staff API key; it cannot be shown again')
   .addOption(new Option('--location <id>', 'limit the key to one location').conflicts('allLocations'))
   .option('--all-locations', 'make the key valid at every location')
+  .hook('preAction', printTargetDatabase)
   .action(async ({ location, allLocations }: { location?: string; allLocations?: true }) => {
     if (location === undefined && !allLocations) throw new OperatorError('Pass --location <id> or --all-locations.');
     console.log(await withMigratedDatabase((database) => createStaffKey(database, location ?? null)));
@@ -88,6 +97,7 @@ program
   .command('revoke-staff-key')
   .description('revoke a staff key, with immediate effect')
   .argument('<key>', 'the key, or its ID from list-staff-keys')
+  .hook('preAction', printTargetDatabase)
   .action(async (keyOrId: string) => {
     console.log(`Revoked ${await withMigratedDatabase((database) => revokeStaffKey(database, keyOrId.trim()))}.`);
   });
