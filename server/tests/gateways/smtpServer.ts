@@ -35,7 +35,7 @@ export async function startSmtpServer({ port = 0, onEmail, ...options }: SmtpSer
     ...options,
   });
   smtpServer.on('error', (error: NodeJS.ErrnoException) => {
-    const isClientDisconnect = error.code === 'ECONNRESET' || error.code === 'EPIPE';
+    const isClientDisconnect = ['ECONNRESET', 'EPIPE', 'SocketError'].includes(error.code ?? '');
     if (!isClientDisconnect) throw error;
   });
 
@@ -47,6 +47,7 @@ export async function startSmtpServer({ port = 0, onEmail, ...options }: SmtpSer
   return {
     port: address.port,
     url: `smtp://127.0.0.1:${address.port}`,
+    isIdle: () => sockets.every((socket) => socket.destroyed),
     close: async () => {
       sockets.forEach((socket) => socket.destroy());
       await new Promise((resolve) => server.close(resolve));

@@ -1,6 +1,7 @@
 import { simpleParser } from 'mailparser';
+import { generate as generateCertificate } from 'selfsigned';
 import type { SMTPServerOptions } from 'smtp-server';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createSmtpError, startSmtpServer, type ReceivedEmail } from '../../../tests/gateways/smtpServer.ts';
 import { PermanentDeliveryError, type EmailMessage } from '../senders.ts';
@@ -122,4 +123,53 @@ it('does not send credentials to a server without TLS', async () => {
   await Promise.allSettled([createSender(server.url.replace('//', '//user:password@')).send(MESSAGE)]);
 
   expect(onAuth).not.toHaveBeenCalled();
+});
+
+describe.each([
+  ['implicit TLS', 'smtps'],
+  ['STARTTLS', 'smtp'],
+])('with credentials over %s', (_mode, protocol) => {
+  const CREDENTIALS = { username: 'help@example.com', password: 'p@ss:w/rd' };
+  const IP_ADDRESS_NAME_TYPE = 7;
+
+  async function startTlsServer() {
+    const { cert, private: key } = await generateCertificate(undefined, {
+      keyType: 'ec',
+      algorithm: 'sha256',
+      extensions: [{ name: 'subjectAltName', altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: '127.0.0.1' }] }],
+    });
+    const logins: object[] = [];
+    const server = await startServer({
+      cert,
+      key,
+      secure: protocol === 'smtps',
+      disabledCommands: [],
+      authOptional: false,
+      onAuth: ({ username, password }, { secure }, callback) => {
+        logins.push({ username, password, secure });
+        callback(null, { user: username });
+      },
+    });
+    // Runs before `server.close`: Node 20 crashes if a socket is destroyed during its TLS handshake.
+    onTestFinished(async () => {
+      await vi.waitUntil(server.isIdle, { timeout: 15_000 });
+    });
+    const userInfo = `${encodeURIComponent(CREDENTIALS.username)}:${encodeURIComponent(CREDENTIALS.password)}`;
+    return { ...server, url: `${protocol}://${userInfo}@127.0.0.1:${server.port}`, cert, logins };
+  }
+
+  it('authenticates and delivers', async () => {
+    const server = await startTlsServer();
+
+    await createSender(`${server.url}?tls.ca=${encodeURIComponent(server.cert)}`).send(MESSAGE);
+
+    expect(server.logins).toEqual([{ ...CREDENTIALS, secure: true }]);
+    expect(server.emails).toHaveLength(1);
+  });
+
+  it('rejects an untrusted certificate', async () => {
+    const server = await startTlsServer();
+
+    await expect(createSender(server.url).send(MESSAGE)).rejects.toThrow('self-signed certificate');
+  });
 });

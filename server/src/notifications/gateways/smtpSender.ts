@@ -34,7 +34,7 @@ export function createSmtpSender({ url, from, timeoutMs = SEND_TIMEOUT_MS }: Smt
     maxConnections: SEND_CONCURRENCY,
     // The job queue is the only place that retries.
     maxRequeues: 0,
-    // Credentials never travel in plain text.
+    // Credentials are sent only over TLS.
     requireTLS: new URL(url).username !== '',
   });
 
