@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { Argument, Command } from 'commander';
-import { desc, inArray } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import { withDatabase, type Database } from '../src/db/client.ts';
+import { assertDatabaseIsMigrated } from '../src/db/migrate.ts';
 import { packages, type PackageRow } from '../src/db/tables.ts';
 import { errorResponseSchema } from '../src/http/errors.ts';
 import { exitWithError } from '../src/lifecycle.ts';
 import { OperatorError } from '../src/operatorError.ts';
+import { getCanonicalNumber } from '../src/packages/canonicalNumber.ts';
 import { createStaffKey, revokeStaffKey } from '../src/staff/keys.ts';
 import type { StaffEvent } from '../src/staff/schemas.ts';
-import { listScanCandidates, normalizeTrackingNumber } from '../src/tracking/trackingNumber.ts';
+import { normalizeTrackingNumber } from '../src/tracking/trackingNumber.ts';
 import { getDevDatabaseUrl, getDevPort } from './environment.ts';
 
 const EVENT_DETAILS = {
@@ -21,11 +23,11 @@ const EVENT_DETAILS = {
 
 /** If several accounts saved the number, returns the package saved last. */
 async function findSavedPackage(database: Database, input: string): Promise<PackageRow> {
-  const candidates = listScanCandidates(normalizeTrackingNumber(input) ?? input);
+  const canonicalNumber = getCanonicalNumber(normalizeTrackingNumber(input) ?? input);
   const [row] = await database
     .select()
     .from(packages)
-    .where(inArray(packages.trackingNumber, candidates))
+    .where(eq(packages.canonicalNumber, canonicalNumber))
     .orderBy(desc(packages.createdAt));
   if (!row) throw new OperatorError(`No account has saved ${input}. Add it in the app first.`);
   return row;
@@ -46,6 +48,7 @@ async function postStaffEvent(staffKey: string, event: StaffEvent): Promise<void
 }
 
 async function logEvent(database: Database, input: string, requestedStatus?: StaffEvent['status']): Promise<void> {
+  await assertDatabaseIsMigrated(database);
   const { locationId, customerId, trackingNumber, status: currentStatus } = await findSavedPackage(database, input);
   const status = requestedStatus ?? (currentStatus === 'arrived' ? 'picked_up' : 'arrived');
   const event = { eventId: randomUUID(), locationId, customerId, trackingNumber, ...EVENT_DETAILS[status] };

@@ -36,6 +36,17 @@ describe('seedEmptyDatabase', () => {
     expect(packages.filter(({ storageFee }) => Number(storageFee) > 0)).toMatchObject([{ status: 'arrived' }]);
   });
 
+  it('adds the test logins after a run that was interrupted', async () => {
+    const { database } = await createTestDatabase();
+    await database.execute('alter table users add constraint reject_all check (false)');
+    await Promise.allSettled([seedEmptyDatabase(database)]);
+    await database.execute('alter table users drop constraint reject_all');
+
+    await seedEmptyDatabase(database);
+
+    expect(await database.$count(users)).toBe(TEST_ACCOUNTS.length);
+  });
+
   it('adds no test login to a database that has data', async () => {
     const { database } = await createTestDatabase();
     await upsertLocations(database, generateSampleLocations().slice(0, 1));

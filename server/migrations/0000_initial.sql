@@ -19,6 +19,7 @@ CREATE TABLE "packages" (
 	"customer_id" text NOT NULL,
 	"recipient_name" text,
 	"tracking_number" text NOT NULL,
+	"canonical_number" text NOT NULL,
 	"carrier" "carrier" NOT NULL,
 	"nickname" text,
 	"location_id" text NOT NULL,
@@ -38,7 +39,7 @@ CREATE TABLE "packages" (
 	"picked_up_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "packages_user_id_tracking_number_unique" UNIQUE("user_id","tracking_number")
+	CONSTRAINT "packages_customer_id_canonical_number_unique" UNIQUE("customer_id","canonical_number")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -81,6 +82,7 @@ CREATE TABLE "status_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"package_id" uuid NOT NULL,
 	"status" "package_status" NOT NULL,
+	"location_id" text,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "status_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"note" text
@@ -152,8 +154,8 @@ ALTER TABLE "staff_keys" ADD CONSTRAINT "staff_keys_location_id_locations_id_fk"
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_package_id_packages_id_fk" FOREIGN KEY ("package_id") REFERENCES "public"."packages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_default_location_id_locations_id_fk" FOREIGN KEY ("default_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_status_event_id_status_events_id_fk" FOREIGN KEY ("status_event_id") REFERENCES "public"."status_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "packages_customer_id_index" ON "packages" USING btree ("customer_id");--> statement-breakpoint
-CREATE INDEX "packages_tracking_number_index" ON "packages" USING btree ("tracking_number");--> statement-breakpoint
+CREATE INDEX "packages_user_id_index" ON "packages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "packages_canonical_number_index" ON "packages" USING btree ("canonical_number");--> statement-breakpoint
 CREATE INDEX "packages_location_id_id_index" ON "packages" USING btree ("location_id","id") WHERE "packages"."status" in ('expected', 'arrived');--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "status_events_package_id_sequence_index" ON "status_events" USING btree ("package_id","sequence");--> statement-breakpoint

@@ -82,7 +82,11 @@ export async function createPackage(user: TestUser, options: Partial<NewPackage>
 /** Inserts `count` expected packages at one location with a single statement and returns the location's ID. */
 export async function insertExpectedPackages({ server, id: userId, customerId }: TestUser, count: number) {
   const row = { ...(await buildNewPackage(server)), userId, customerId };
-  const rows = Array.from({ length: count }, () => ({ ...row, trackingNumber: createTrackingNumber() }));
+  const rows = Array.from({ length: count }, createTrackingNumber).map((trackingNumber) => ({
+    ...row,
+    trackingNumber,
+    canonicalNumber: trackingNumber,
+  }));
   await server.database.insert(packages).values(rows);
   return row.locationId;
 }

@@ -24,7 +24,7 @@ import type { StaffEventResult } from '../staff/schemas.ts';
 import { CARRIERS } from '../tracking/carrier.ts';
 
 const INSTANT = { withTimezone: true, precision: 3 } as const;
-const MONEY = { precision: 14, scale: 2 } as const;
+const PACKAGE_FEE_PRECISION = { precision: 14, scale: 2 } as const;
 
 export const packageStatusEnum = pgEnum('package_status', PACKAGE_STATUSES);
 export const packageSizeEnum = pgEnum('package_size', PACKAGE_SIZES);
@@ -105,6 +105,8 @@ export const packages = pgTable(
     /** Set only while the package of a deleted account awaits pickup. */
     recipientName: text('recipient_name'),
     trackingNumber: text('tracking_number').notNull(),
+    /** `getCanonicalNumber(trackingNumber)`. Staff events, lookups and the duplicate check match on it. */
+    canonicalNumber: text('canonical_number').notNull(),
     carrier: carrierEnum('carrier').notNull(),
     nickname: text('nickname'),
     locationId: text('location_id')
@@ -119,21 +121,21 @@ export const packages = pgTable(
     packageSize: packageSizeEnum('package_size'),
     timezone: text('timezone'),
     currency: currencyEnum('currency'),
-    sizeFee: numeric('size_fee', MONEY),
-    dailyStorageFee: numeric('daily_storage_fee', MONEY),
+    sizeFee: numeric('size_fee', PACKAGE_FEE_PRECISION),
+    dailyStorageFee: numeric('daily_storage_fee', PACKAGE_FEE_PRECISION),
     freeStorageEndDate: date('free_storage_end_date'),
     holdEndDate: date('hold_end_date'),
 
-    storageFeeAtPickup: numeric('storage_fee_at_pickup', MONEY),
+    storageFeeAtPickup: numeric('storage_fee_at_pickup', PACKAGE_FEE_PRECISION),
     arrivedAt: timestamp('arrived_at', INSTANT),
     pickedUpAt: timestamp('picked_up_at', INSTANT),
     createdAt: timestamp('created_at', INSTANT).notNull().defaultNow(),
     updatedAt: timestamp('updated_at', INSTANT).notNull().defaultNow(),
   },
   (table) => [
-    unique().on(table.userId, table.trackingNumber),
-    index().on(table.customerId),
-    index().on(table.trackingNumber),
+    index().on(table.userId),
+    unique().on(table.customerId, table.canonicalNumber),
+    index().on(table.canonicalNumber),
     index()
       .on(table.locationId, table.id)
       .where(sql`${table.status} in ('expected', 'arrived')`),
@@ -148,6 +150,8 @@ export const statusEvents = pgTable(
       .notNull()
       .references(() => packages.id, { onDelete: 'cascade' }),
     status: packageStatusEnum('status').notNull(),
+    /** Where staff recorded the event; null for `expected`. A redelivery can change the package's own location. */
+    locationId: text('location_id'),
     /** Orders the timeline. `at` cannot: staff may backdate an arrival to before the package was saved. */
     sequence: bigint('sequence', { mode: 'number' }).generatedAlwaysAsIdentity(),
     at: timestamp('at', INSTANT).notNull().defaultNow(),

@@ -1,4 +1,5 @@
 import { createSessionMiddleware } from '../auth/sessions.ts';
+import { runTransaction } from '../db/client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { createRouter, type Router } from '../http/router.ts';
 import { createPackageRoute, deletePackageRoute, listPackagesRoute, updatePackageRoute } from './contract.ts';
@@ -15,7 +16,10 @@ export function createPackageRoutes(dependencies: Dependencies): Router {
   });
 
   router.openapi({ ...createPackageRoute, middleware: requireSession }, async (context) => {
-    return context.json(await createPackage(database, context.get('session').userId, context.req.valid('json')), 201);
+    const { userId } = context.get('session');
+    const newPackage = context.req.valid('json');
+    const result = await runTransaction(database, (transaction) => createPackage(transaction, userId, newPackage));
+    return context.json(result, 201);
   });
 
   router.openapi({ ...updatePackageRoute, middleware: requireSession }, async (context) => {

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -5,6 +7,7 @@ import { getFirstRow, runTransaction, type Database, type Transaction } from '..
 import { packages, statusEvents, type PackageRow } from '../db/tables.ts';
 import { ApiError } from '../http/errors.ts';
 import { lockUser } from '../users/queries.ts';
+import { getCanonicalNumber } from './canonicalNumber.ts';
 import { assertLocationIsActive } from './destination.ts';
 import { lockMatchingPackage } from './matchingPackage.ts';
 import { packageView, serializePackage } from './packageView.ts';
@@ -58,23 +61,25 @@ async function assertIsBelowLimit(transaction: Transaction, userId: string): Pro
   }
 }
 
-export function createPackage(database: Database, userId: string, newPackage: NewPackage): Promise<Package> {
-  return runTransaction(database, async (transaction) => {
-    const { customerId } = await lockUser(transaction, userId);
-    // A duplicate is reported first, so the retry of a request whose response was lost never fails for another reason.
-    await assertIsNotDuplicate(transaction, customerId, newPackage.trackingNumber);
-    await assertLocationIsActive(transaction, newPackage.locationId, 'locationId');
-    await assertIsBelowLimit(transaction, userId);
+export async function createPackage(
+  transaction: Transaction,
+  userId: string,
+  newPackage: NewPackage,
+): Promise<Package> {
+  const { customerId } = await lockUser(transaction, userId);
+  // A duplicate is reported first, so the retry of a request whose response was lost never fails for another reason.
+  await assertIsNotDuplicate(transaction, customerId, newPackage.trackingNumber);
+  await assertLocationIsActive(transaction, newPackage.locationId, 'locationId');
+  await assertIsBelowLimit(transaction, userId);
 
-    const { id } = getFirstRow(
-      await transaction
-        .insert(packages)
-        .values({ ...newPackage, userId, customerId })
-        .returning(),
-    );
-    await transaction.insert(statusEvents).values({ packageId: id, status: 'expected' });
-    return getPackage(transaction, id);
-  });
+  const { id } = getFirstRow(
+    await transaction
+      .insert(packages)
+      .values({ ...newPackage, userId, customerId, canonicalNumber: getCanonicalNumber(newPackage.trackingNumber) })
+      .returning(),
+  );
+  await transaction.insert(statusEvents).values({ packageId: id, status: 'expected' });
+  return getPackage(transaction, id);
 }
 
 export function updatePackage(
@@ -91,10 +96,13 @@ export function updatePackage(
       }
       await assertLocationIsActive(transaction, update.locationId, 'locationId');
     }
-    await transaction
-      .update(packages)
-      .set({ ...update, updatedAt: sql`now()` })
-      .where(eq(packages.id, packageId));
+    const hasChanges = !isDeepStrictEqual({ ...row, ...update }, row);
+    if (hasChanges) {
+      await transaction
+        .update(packages)
+        .set({ ...update, updatedAt: sql`now()` })
+        .where(eq(packages.id, packageId));
+    }
     return getPackage(transaction, packageId);
   });
 }

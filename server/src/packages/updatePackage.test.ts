@@ -28,6 +28,13 @@ describe('PATCH /packages/:id', () => {
     expect((await user.client.patch(`/packages/${id}`, update)).body).toMatchObject({ nickname });
   });
 
+  it.each([{}, { nickname: 'Boots', carrier: 'Other' }])('keeps updatedAt when %j changes nothing', async (update) => {
+    const user = await createUser(server);
+    const { id, updatedAt } = await createPackage(user, { nickname: 'Boots', carrier: 'Other' });
+
+    expect((await user.client.patch(`/packages/${id}`, update)).body).toMatchObject({ updatedAt });
+  });
+
   it('renames an arrived package whose location is sent unchanged', async () => {
     const user = await createUser(server);
     const { id, locationId } = await createPackage(user, { status: 'arrived' });

@@ -3,7 +3,6 @@ import { eq, sql } from 'drizzle-orm';
 import { defineStatement } from '../db/client.ts';
 import { createPlaceholders } from '../db/placeholders.ts';
 import { packages, staffEvents, statusEvents, users, type PackageRow } from '../db/tables.ts';
-import { locations } from '../locations/table.ts';
 
 const CHANGEABLE_COLUMNS = [
   'status',
@@ -26,13 +25,6 @@ const CHANGEABLE_COLUMNS = [
 
 export type PackageChanges = Partial<Pick<PackageRow, (typeof CHANGEABLE_COLUMNS)[number]>>;
 
-export const selectLocation = defineStatement('select_location', (executor) =>
-  executor
-    .select()
-    .from(locations)
-    .where(eq(locations.id, sql.placeholder('locationId'))),
-);
-
 export const lockCustomer = defineStatement('lock_customer', (executor) =>
   executor
     .select({ id: users.id })
@@ -44,7 +36,7 @@ export const lockCustomer = defineStatement('lock_customer', (executor) =>
 export const insertPackage = defineStatement('insert_unsaved_package', (executor) =>
   executor
     .insert(packages)
-    .values(createPlaceholders(['userId', 'customerId', 'locationId', 'trackingNumber', 'carrier']))
+    .values(createPlaceholders(['userId', 'customerId', 'locationId', 'trackingNumber', 'canonicalNumber', 'carrier']))
     .returning(),
 );
 
@@ -58,7 +50,7 @@ export const savePackageChanges = defineStatement('save_package_changes', (execu
 export const insertStatusEvent = defineStatement('insert_status_event', (executor) =>
   executor
     .insert(statusEvents)
-    .values(createPlaceholders(['packageId', 'status', 'at', 'note']))
+    .values(createPlaceholders(['packageId', 'status', 'locationId', 'at', 'note']))
     .returning({ id: statusEvents.id }),
 );
 

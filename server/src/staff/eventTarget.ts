@@ -2,18 +2,13 @@ import { getFirstRow, type Transaction } from '../db/client.ts';
 import type { PackageRow } from '../db/tables.ts';
 import { ApiError, createFieldError } from '../http/errors.ts';
 import type { LocationRow } from '../locations/table.ts';
+import { getCanonicalNumber } from '../packages/canonicalNumber.ts';
 import { lockMatchingPackage } from '../packages/matchingPackage.ts';
 import { isTransitionAllowed } from '../packages/status.ts';
 import { detectCarrier } from '../tracking/carrier.ts';
 import { listScanCandidates } from '../tracking/trackingNumber.ts';
-import { insertPackage, lockCustomer, selectLocation } from './eventStatements.ts';
+import { insertPackage, lockCustomer } from './eventStatements.ts';
 import type { StaffEvent } from './schemas.ts';
-
-export async function getEventLocation(transaction: Transaction, { locationId }: StaffEvent): Promise<LocationRow> {
-  const [location] = await selectLocation(transaction, { locationId });
-  if (!location) throw createFieldError('locationId', `No location has the ID ${locationId}.`);
-  return location;
-}
 
 function createUnknownCustomerError({ customerId }: StaffEvent): ApiError {
   return new ApiError('unknown_customer', `No account has the customer ID ${customerId}.`);
@@ -27,22 +22,27 @@ function assertLocationAcceptsArrival(location: LocationRow, row: PackageRow | u
   }
 }
 
+/** The location is checked first, so that `invalid_transition` never discloses a status at another location. */
 function assertEventApplies(row: PackageRow, event: StaffEvent): void {
-  if (!isTransitionAllowed(row.status, event.status)) {
+  const isAllowed = isTransitionAllowed(row.status, event.status);
+  const canChangeLocation = isAllowed && event.status === 'arrived';
+  if (row.locationId !== event.locationId && !canChangeLocation) {
+    throw new ApiError('forbidden_location', `The package is recorded at a location other than ${event.locationId}.`);
+  }
+  if (!isAllowed) {
     throw new ApiError(
       'invalid_transition',
       `The package's status cannot change from ${row.status} to ${event.status}.`,
     );
-  }
-  if (event.status !== 'arrived' && row.locationId !== event.locationId) {
-    throw new ApiError('forbidden_location', `The package is not held at location ${event.locationId}.`);
   }
 }
 
 async function insertUnsavedPackage(transaction: Transaction, userId: string, event: StaffEvent): Promise<PackageRow> {
   const { customerId, locationId } = event;
   const [trackingNumber] = listScanCandidates(event.trackingNumber);
-  const values = { userId, customerId, locationId, trackingNumber, carrier: detectCarrier(event.trackingNumber) };
+  const canonicalNumber = getCanonicalNumber(trackingNumber);
+  const carrier = detectCarrier(event.trackingNumber);
+  const values = { userId, customerId, locationId, trackingNumber, canonicalNumber, carrier };
   return getFirstRow(await insertPackage(transaction, values));
 }
 

@@ -77,6 +77,13 @@ describe('GET /staff/packages', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
+  it('rejects an unknown locationId', async () => {
+    expect(await server.staffClient.get('/staff/packages?locationId=unknown')).toMatchObject({
+      status: 400,
+      body: { fieldErrors: { locationId: 'No location has the ID unknown.' } },
+    });
+  });
+
   it('rejects a misspelled filter', async () => {
     expect((await server.staffClient.get('/staff/packages?tracking=770000123455')).status).toBe(400);
   });

@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/client.ts';
 import { packages, users } from '../db/tables.ts';
 import { getLocalDate } from '../locations/timezones.ts';
-import { listScanCandidates } from '../tracking/trackingNumber.ts';
+import { getCanonicalNumber } from '../packages/canonicalNumber.ts';
 import type { StaffPackageList, StaffPackageQuery } from './schemas.ts';
 import { summarizePackage } from './summarizePackage.ts';
 
@@ -25,7 +25,7 @@ async function buildOverdueCondition(executor: Executor, scope: SQL | undefined,
 function buildScope({ locationId, trackingNumber, customerId, cursor }: StaffPackageQuery): SQL | undefined {
   const conditions: SQL[] = [];
   if (locationId) conditions.push(eq(packages.locationId, locationId));
-  if (trackingNumber) conditions.push(inArray(packages.trackingNumber, listScanCandidates(trackingNumber)));
+  if (trackingNumber) conditions.push(eq(packages.canonicalNumber, getCanonicalNumber(trackingNumber)));
   if (customerId) conditions.push(eq(packages.customerId, customerId));
   if (!trackingNumber && !customerId) conditions.push(inArray(packages.status, ['expected', 'arrived']));
   if (cursor) conditions.push(gt(packages.id, cursor));

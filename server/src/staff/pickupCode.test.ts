@@ -27,10 +27,19 @@ describe('a pickup', () => {
     expect(await listPackages(user)).toMatchObject([{ status: 'picked_up', pickedUpAt: expect.any(String) }]);
   });
 
-  it.each([{}, { identityChecked: false }])('needs the code or an identity check: %j', async (fields) => {
-    const { postPickup } = await createArrivedPackage();
+  it.each([{}, { identityChecked: false }, { pickupCode: null, identityChecked: null }])(
+    'needs the code or an identity check: %j',
+    async (fields) => {
+      const { postPickup } = await createArrivedPackage();
 
-    expect((await postPickup(fields)).body).toHaveProperty('fieldErrors.pickupCode');
+      expect((await postPickup(fields)).body).toHaveProperty('fieldErrors.pickupCode');
+    },
+  );
+
+  it('with an identity check ignores a wrong code', async () => {
+    const { pickupCode, postPickup } = await createArrivedPackage();
+
+    expect((await postPickup({ identityChecked: true, pickupCode: createWrongCode(pickupCode) })).status).toBe(200);
   });
 
   it('with a wrong code leaves the package arrived', async () => {
@@ -55,11 +64,11 @@ describe('the lockout after wrong codes', () => {
     expect((await postPickup({ pickupCode })).status).toBe(429);
   });
 
-  it('does not block an identity check', async () => {
-    const { postPickup, postWrongCode } = await createArrivedPackage();
+  it('does not block an identity check, even one sent with a code', async () => {
+    const { pickupCode, postPickup, postWrongCode } = await createArrivedPackage();
     await countStatuses(5, postWrongCode);
 
-    expect((await postPickup({ identityChecked: true })).status).toBe(200);
+    expect((await postPickup({ identityChecked: true, pickupCode })).status).toBe(200);
   });
 
   it('ends after 15 minutes', async () => {

@@ -15,7 +15,7 @@ const LOCKOUT_MS = 15 * MINUTE_MS;
 export async function checkPickupCode(
   transaction: Transaction,
   row: PackageRow,
-  pickupCode: string,
+  pickupCode: string | undefined,
 ): Promise<ApiError | null> {
   const remainingLockoutMs = (row.codeLockedUntil?.getTime() ?? 0) - Date.now();
   if (remainingLockoutMs > 0) return createRateLimitError(remainingLockoutMs);

@@ -2,6 +2,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { createRouter, type Router } from '../http/router.ts';
 import { listStaffPackagesRoute, recordStaffEventRoute } from './contract.ts';
 import { assertKeyCoversLocation, createStaffKeyMiddleware } from './keys.ts';
+import { requireLocation } from './location.ts';
 import { listStaffPackages } from './lookup.ts';
 import { recordStaffEvent } from './recordEvent.ts';
 
@@ -21,6 +22,7 @@ export function createStaffRoutes({ database }: Dependencies): Router {
     const query = context.req.valid('query');
     const locationId = query.locationId ?? staffKey.locationId ?? undefined;
     if (locationId !== undefined) assertKeyCoversLocation(staffKey, locationId);
+    if (query.locationId !== undefined) await requireLocation(database, query.locationId);
     return context.json(await listStaffPackages(database, { ...query, locationId }), 200);
   });
 
