@@ -12,7 +12,7 @@ export const DEFAULT_RATE_LIMITS = {
   codesPerDestination: { maxCount: 5, windowMinutes: 15 },
   dailyCodesPerDestination: { maxCount: 20, windowMinutes: 24 * 60 },
   codesPerAddress: { maxCount: 40, windowMinutes: 60 },
-  dailyTextCodesPerAccount: { maxCount: 10, windowMinutes: 24 * 60 },
+  dailySmsCodesPerAccount: { maxCount: 10, windowMinutes: 24 * 60 },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

@@ -8,9 +8,9 @@ import {
   composeCodeSms,
   composeEmailChangeNotice,
 } from './messages/accountMessages.ts';
-import { PermanentDeliveryError, requireSender, type Senders } from './senders.ts';
+import { PermanentDeliveryError, type EmailSender, type SmsSender } from './senders.ts';
 
-type AccountHandlers = Pick<JobHandlers, 'code_email' | 'code_sms' | 'account_notice' | 'email_change_notice'>;
+type AccountEmailHandlers = Pick<JobHandlers, 'code_email' | 'account_notice' | 'email_change_notice'>;
 
 function readCode(secretKey: string, { encryptedCode, issuedAt }: CodeJobPayload): string {
   if (Date.now() - issuedAt > CODE_LIFETIME_MINUTES * MINUTE_MS) {
@@ -19,21 +19,23 @@ function readCode(secretKey: string, { encryptedCode, issuedAt }: CodeJobPayload
   return decryptText(secretKey, encryptedCode);
 }
 
-export function createAccountHandlers(secretKey: string, senders: Senders): AccountHandlers {
+export function createAccountEmailHandlers(secretKey: string, sender: EmailSender): AccountEmailHandlers {
   return {
     code_email: async (payload) => {
       const email = composeCodeEmail(payload.purpose, readCode(secretKey, payload));
-      await senders.email.send({ recipient: payload.email, ...email });
-    },
-    code_sms: async (payload) => {
-      const body = composeCodeSms(readCode(secretKey, payload));
-      await requireSender(senders, 'sms').send({ recipient: payload.phone, body });
+      await sender.send({ recipient: payload.email, ...email });
     },
     account_notice: async (payload) => {
-      await senders.email.send({ recipient: payload.email, ...composeAccountNotice(payload) });
+      await sender.send({ recipient: payload.email, ...composeAccountNotice(payload) });
     },
     email_change_notice: async ({ previousEmail, newEmail }) => {
-      await senders.email.send({ recipient: previousEmail, ...composeEmailChangeNotice(newEmail) });
+      await sender.send({ recipient: previousEmail, ...composeEmailChangeNotice(newEmail) });
     },
+  };
+}
+
+export function createCodeSmsHandler(secretKey: string, sender: SmsSender): JobHandlers['code_sms'] {
+  return async (payload) => {
+    await sender.send({ recipient: payload.phone, body: composeCodeSms(readCode(secretKey, payload)) });
   };
 }

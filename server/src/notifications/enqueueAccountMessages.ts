@@ -26,7 +26,7 @@ export async function enqueueCodeSms(
   secretKey: string,
   { userId, phone, code }: { userId: string; phone: string; code: string },
 ): Promise<void> {
-  const payload = { phone, ...createCodePayload(secretKey, code) };
+  const payload = { userId, phone, ...createCodePayload(secretKey, code) };
   await addJobs(executor, [
     { task: 'code_sms', payload, owner: userId, key: 'phone_verification', ...CODE_REQUEST_OPTIONS },
   ]);
@@ -42,8 +42,10 @@ export async function enqueueAccountNotice(executor: Executor, payload: JobPaylo
 
 export async function enqueueEmailChangeNotice(
   executor: Executor,
-  { userId, ...payload }: { userId: string; previousEmail: string; newEmail: string },
+  payload: JobPayloads['email_change_notice'],
 ): Promise<void> {
   const key = `email_change/${computeSha256(payload.previousEmail)}`;
-  await addJobs(executor, [{ task: 'email_change_notice', payload, owner: userId, key, maxAttempts: 25, priority: 0 }]);
+  await addJobs(executor, [
+    { task: 'email_change_notice', payload, owner: payload.userId, key, maxAttempts: 25, priority: 0 },
+  ]);
 }

@@ -3,11 +3,10 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { defineStatement, type Executor } from '../db/client.ts';
 import { notificationPrefs, sessions } from '../db/tables.ts';
 import { addJobs, type Job, type PackageJobPayload } from './jobs.ts';
-import type { ReminderKind } from './table.ts';
 
 /** 25 attempts span 4 days. */
 const STATUS_OPTIONS = { maxAttempts: 25, priority: 0 };
-/** 10 attempts span 3.6 hours, so a retry does not reach into the night. Status notifications run first. */
+/** 10 attempts span 3.6 hours, so the last one is before 21:00 local time. Status notifications run first. */
 const REMINDER_OPTIONS = { maxAttempts: 10, priority: 1 };
 
 const selectChannels = defineStatement('select_notification_channels', (executor) =>
@@ -21,22 +20,26 @@ const selectChannels = defineStatement('select_notification_channels', (executor
 /** Adds one job per enabled channel. Push gets one per device, so that retrying one device does not repeat another. */
 async function enqueueForEnabledChannels(
   executor: Executor,
-  userId: string,
   payload: PackageJobPayload,
   options: Pick<Job, 'maxAttempts' | 'priority'>,
 ): Promise<void> {
-  const rows = await selectChannels(executor, { userId });
+  const rows = await selectChannels(executor, { userId: payload.userId });
   const prefs = rows[0]?.prefs;
   if (!prefs) return;
 
   const key = getDeduplicationKey(payload);
-  const common = { owner: userId, ...options };
+  const commonFields = { owner: payload.userId, ...options };
   const jobs: Job[] = [];
-  if (prefs.email) jobs.push({ task: 'package_email', payload, key: `${key}/email`, ...common });
-  if (prefs.sms) jobs.push({ task: 'package_sms', payload, key: `${key}/sms`, ...common });
+  if (prefs.email) jobs.push({ task: 'package_email', payload, key: `${key}/email`, ...commonFields });
+  if (prefs.sms) jobs.push({ task: 'package_sms', payload, key: `${key}/sms`, ...commonFields });
   for (const { sessionId } of rows) {
     if (prefs.push && sessionId) {
-      jobs.push({ task: 'package_push', payload: { ...payload, sessionId }, key: `${key}/${sessionId}`, ...common });
+      jobs.push({
+        task: 'package_push',
+        payload: { ...payload, sessionId },
+        key: `${key}/${sessionId}`,
+        ...commonFields,
+      });
     }
   }
   await addJobs(executor, jobs);
@@ -49,14 +52,14 @@ export function getDeduplicationKey({ statusEventId, reminderKind }: PackageJobP
 /** Call it in the transaction that inserts the status event, so that both commit or neither does. */
 export async function enqueueStatusNotifications(
   executor: Executor,
-  { userId, statusEventId }: { userId: string; statusEventId: string },
+  payload: Omit<PackageJobPayload, 'reminderKind'>,
 ): Promise<void> {
-  await enqueueForEnabledChannels(executor, userId, { statusEventId }, STATUS_OPTIONS);
+  await enqueueForEnabledChannels(executor, payload, STATUS_OPTIONS);
 }
 
 export async function enqueueReminderNotifications(
   executor: Executor,
-  { userId, ...payload }: { userId: string; statusEventId: string; reminderKind: ReminderKind },
+  payload: Required<PackageJobPayload>,
 ): Promise<void> {
-  await enqueueForEnabledChannels(executor, userId, payload, REMINDER_OPTIONS);
+  await enqueueForEnabledChannels(executor, payload, REMINDER_OPTIONS);
 }

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import type { Job as RunningJob } from 'graphile-worker';
 
 import type { EmailCodePurpose } from '../auth/schemas.ts';
 import { computeSha256 } from '../crypto.ts';
@@ -7,6 +8,7 @@ import type { ReminderKind } from './table.ts';
 
 /** Holds IDs only: the recipient, the preferences and the package are read again on every attempt. */
 export interface PackageJobPayload {
+  userId: string;
   statusEventId: string;
   /** Set for a reminder about that arrival; absent for the event's own notification. */
   reminderKind?: ReminderKind;
@@ -23,9 +25,9 @@ export interface JobPayloads {
   package_email: PackageJobPayload;
   package_sms: PackageJobPayload;
   code_email: CodeJobPayload & { email: string; purpose: EmailCodePurpose };
-  code_sms: CodeJobPayload & { phone: string };
+  code_sms: CodeJobPayload & { userId: string; phone: string };
   account_notice: { email: string; notice: 'account_exists' | 'no_account'; purpose: EmailCodePurpose };
-  email_change_notice: { previousEmail: string; newEmail: string };
+  email_change_notice: { userId: string; previousEmail: string; newEmail: string };
 }
 
 export type TaskName = keyof JobPayloads;
@@ -61,6 +63,27 @@ export async function addJobs(executor: Executor, jobs: Job[]): Promise<void> {
     select from graphile_worker.add_jobs(
       array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobSpecs)}))
     )`);
+}
+
+/**
+ * Schedules the next attempt of `job` after `delayMs`, bounded by its own backoff and by the maximum backoff of e^10
+ * seconds. graphile-worker cannot reschedule a running job, so a copy replaces it. A job that was removed or replaced
+ * while it ran has no key, and is not copied.
+ */
+export async function postponeJob(executor: Executor, job: RunningJob, delayMs: number): Promise<void> {
+  const delaySeconds = Math.min(Math.max(delayMs / 1000, Math.exp(job.attempts)), Math.exp(10));
+  await executor.execute(sql`
+    select graphile_worker.reschedule_jobs(array[replacement.id], attempts := original.attempts)
+    from graphile_worker.jobs original,
+      graphile_worker.add_job(
+        original.task_identifier,
+        ${JSON.stringify(job.payload)},
+        run_at := now() + make_interval(secs => ${delaySeconds}),
+        max_attempts := original.max_attempts,
+        job_key := original.key,
+        priority := original.priority
+      ) replacement
+    where original.id = ${job.id} and original.key is not null`);
 }
 
 /** A job that is running at this moment cannot be deleted; it is left with no further attempts. */

@@ -43,7 +43,9 @@ function getNotificationKind(
     return event.isLatest && isDeadlineAhead ? reminderKind : null;
   }
   if (event.status === 'expected') return null;
-  return event.status === 'arrived' && !event.isLatest ? 'past_arrival' : event.status;
+  if (event.status === 'arrived' && !event.isLatest) return 'past_arrival';
+  if (event.status === 'returned' && !event.isLatest) return 'past_return';
+  return event.status;
 }
 
 const selectDelivery = defineStatement('select_notification_delivery', (executor) => {
@@ -67,7 +69,7 @@ const selectDelivery = defineStatement('select_notification_delivery', (executor
     })
     .from(statusEvents)
     .innerJoin(packages, eq(packages.id, statusEvents.packageId))
-    .innerJoin(locations, eq(locations.id, packages.locationId))
+    .innerJoin(locations, eq(locations.id, statusEvents.locationId))
     .innerJoin(users, eq(users.id, packages.userId))
     .innerJoin(notificationPrefs, eq(notificationPrefs.userId, users.id))
     .where(eq(statusEvents.id, sql.placeholder('statusEventId')));

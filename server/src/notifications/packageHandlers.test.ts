@@ -3,7 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
-import { ARRIVAL, createPackage, listPackages, PICKUP_BY_IDENTITY, postEvent } from '../../tests/packageFixtures.ts';
+import {
+  ARRIVAL,
+  createLocation,
+  createPackage,
+  listPackages,
+  PICKUP_BY_IDENTITY,
+  postEvent,
+  RETURN,
+} from '../../tests/packageFixtures.ts';
 import { createEmail, createPhone, createSessionClient, createUser } from '../../tests/userFixtures.ts';
 import {
   countJobs,
@@ -215,6 +223,24 @@ describe('a retry', () => {
 
     await retryFailedJobs(server);
 
-    expect(senders.email.send.mock.lastCall![0].text).toContain('has since left the store');
+    expect(senders.email.send.mock.lastCall![0].text).toContain('Its status has since changed');
+  });
+
+  it('of a return names the location that returned the package and reports its redelivery', async () => {
+    const user = await createUser(server);
+    const firstLocation = await createLocation(server, { name: 'First Store' });
+    const arrivedPackage = await createPackage(user, { status: 'arrived', locationId: firstLocation.id });
+    await waitForDueJobs(server);
+    senders.email.send.mockRejectedValueOnce(new Error('Gateway unavailable'));
+    await postEvent(user, arrivedPackage, RETURN);
+    await suspendFailedJobs(server);
+    await postEvent(user, arrivedPackage, { ...ARRIVAL, locationId: (await createLocation(server)).id });
+    await waitForDueJobs(server);
+
+    await retryFailedJobs(server);
+
+    expect(senders.email.send.mock.lastCall![0].text).toContain(
+      'sent back by First Store earlier, then delivered again',
+    );
   });
 });

@@ -7,9 +7,7 @@ import { composePackageEmail } from './messages/packageEmail.ts';
 import { composePackagePush } from './messages/packagePush.ts';
 import { composePackageSms } from './messages/packageSms.ts';
 import { loadDelivery } from './packageDelivery.ts';
-import { DeadPushTokenError, requireSender, type PushMessage, type Senders } from './senders.ts';
-
-type PackageHandlers = Pick<JobHandlers, 'package_push' | 'package_email' | 'package_sms'>;
+import { DeadPushTokenError, type EmailSender, type PushSender, type SmsSender } from './senders.ts';
 
 const selectDevice = defineStatement('select_notification_device', (executor) =>
   executor
@@ -18,41 +16,40 @@ const selectDevice = defineStatement('select_notification_device', (executor) =>
     .where(and(eq(sessions.id, sql.placeholder('sessionId')), gt(sessions.expiresAt, sql`now()`))),
 );
 
-/** Each attempt reads the current state, so a retry honours a disabled channel, a sign-out and a deleted account. */
-export function createPackageHandlers(database: Database, senders: Senders): PackageHandlers {
-  async function sendPush(message: PushMessage): Promise<void> {
+export function createPackageEmailHandler(database: Database, sender: EmailSender): JobHandlers['package_email'] {
+  return async (payload) => {
+    const delivery = await loadDelivery(database, payload);
+    if (!delivery?.prefs.email) return;
+    const email = composePackageEmail(delivery.notification);
+    await sender.send({ recipient: delivery.user.email, ...email, ...delivery.identifiers });
+  };
+}
+
+export function createPackageSmsHandler(database: Database, sender: SmsSender): JobHandlers['package_sms'] {
+  return async (payload) => {
+    const delivery = await loadDelivery(database, payload);
+    if (!delivery?.prefs.sms || !delivery.user.phone) return;
+    const body = composePackageSms(delivery.notification);
+    await sender.send({ recipient: delivery.user.phone, body, ...delivery.identifiers });
+  };
+}
+
+export function createPackagePushHandler(database: Database, sender: PushSender): JobHandlers['package_push'] {
+  return async (payload) => {
+    const [delivery, [device]] = await Promise.all([
+      loadDelivery(database, payload),
+      selectDevice(database, { sessionId: payload.sessionId }),
+    ]);
+    if (!delivery?.prefs.push || !device?.token || !device.platform) return;
+    const content = composePackagePush(delivery.notification);
     try {
-      await requireSender(senders, 'push').send(message);
+      await sender.send({ recipient: device.token, platform: device.platform, ...content, ...delivery.identifiers });
     } catch (error) {
       if (!(error instanceof DeadPushTokenError)) throw error;
       await database
         .update(sessions)
         .set({ pushToken: null, pushPlatform: null })
-        .where(eq(sessions.pushToken, message.recipient));
+        .where(eq(sessions.pushToken, device.token));
     }
-  }
-
-  return {
-    package_email: async (payload) => {
-      const delivery = await loadDelivery(database, payload);
-      if (!delivery?.prefs.email) return;
-      const email = composePackageEmail(delivery.notification);
-      await senders.email.send({ recipient: delivery.user.email, ...email, ...delivery.identifiers });
-    },
-    package_sms: async (payload) => {
-      const delivery = await loadDelivery(database, payload);
-      if (!delivery?.prefs.sms || !delivery.user.phone) return;
-      const body = composePackageSms(delivery.notification);
-      await requireSender(senders, 'sms').send({ recipient: delivery.user.phone, body, ...delivery.identifiers });
-    },
-    package_push: async (payload) => {
-      const [delivery, [device]] = await Promise.all([
-        loadDelivery(database, payload),
-        selectDevice(database, { sessionId: payload.sessionId }),
-      ]);
-      if (!delivery?.prefs.push || !device?.token || !device.platform) return;
-      const content = composePackagePush(delivery.notification);
-      await sendPush({ recipient: device.token, platform: device.platform, ...content, ...delivery.identifiers });
-    },
   };
 }

@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
-import { createTestDatabase } from '../../tests/database.ts';
+import { createTestDatabase, silentLogger } from '../../tests/database.ts';
 import type { Database } from '../db/client.ts';
-import { deleteExhaustedJobs, releaseStaleLocks } from './queueMaintenance.ts';
+import { createLogger } from '../logger.ts';
+import { DAY_MS } from '../time.ts';
+import { deleteExhaustedJobs, deleteUnclaimedJobs, releaseStaleLocks } from './queueMaintenance.ts';
 import { SEND_TIMEOUT_MS } from './senders.ts';
 
 /** graphile-worker has no function that locks a job as another process would have. */
@@ -51,4 +53,41 @@ it('keeps a job with an attempt left', async () => {
   await deleteExhaustedJobs(database);
 
   expect(await listJobs(database)).toHaveLength(1);
+});
+
+describe('deleteUnclaimedJobs', () => {
+  const PAYLOAD = { userId: 'user-1', statusEventId: 'event-1' };
+
+  async function createDatabaseWithDueJob(task: string, ageInDays: number) {
+    const { database } = await createTestDatabase();
+    const runAt = new Date(Date.now() - ageInDays * DAY_MS);
+    await database.execute(
+      sql`select graphile_worker.add_job(${task}, ${JSON.stringify(PAYLOAD)}, run_at := ${runAt})`,
+    );
+    return database;
+  }
+
+  it.each([
+    { task: 'package_sms', ageInDays: 5, jobCount: 0 },
+    { task: 'package_sms', ageInDays: 3, jobCount: 1 },
+    { task: 'package_email', ageInDays: 5, jobCount: 1 },
+  ])(
+    'on an email-only instance leaves $jobCount $task job due for $ageInDays days',
+    async ({ task, ageInDays, jobCount }) => {
+      const database = await createDatabaseWithDueJob(task, ageInDays);
+
+      await deleteUnclaimedJobs(database, ['package_email', 'code_email'], silentLogger);
+
+      expect(await listJobs(database)).toHaveLength(jobCount);
+    },
+  );
+
+  it('logs the user and status event of a deleted job', async () => {
+    const database = await createDatabaseWithDueJob('package_sms', 5);
+    const write = vi.fn<(line: string) => void>();
+
+    await deleteUnclaimedJobs(database, ['package_email'], createLogger('error', { write }));
+
+    expect(JSON.parse(write.mock.lastCall![0])).toMatchObject({ ...PAYLOAD, msg: 'Message not delivered' });
+  });
 });

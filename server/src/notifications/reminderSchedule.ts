@@ -32,7 +32,7 @@ export function getDeadlineDate(kind: ReminderKind, terms: ReminderTerms): strin
   return kind === 'free_storage_ending' ? terms.freeStorageEndDate : terms.holdEndDate;
 }
 
-/** No reminder falls on the day of arrival, whose own notification names both deadlines. */
+/** Each `dueAt` is `DAYS_BEFORE_DEADLINE` days before its deadline, but no earlier than the day after arrival. */
 export function planReminders(terms: ReminderTerms): { kind: ReminderKind; dueAt: Date }[] {
   const kinds: ReminderKind[] = hasPaidStoragePeriod(terms) ? ['free_storage_ending', 'hold_ending'] : ['hold_ending'];
   const earliestDate = addDays(getLocalDate(terms.arrivedAt, terms.timezone), 1);

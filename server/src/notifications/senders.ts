@@ -61,9 +61,13 @@ export class DeadPushTokenError extends PermanentDeliveryError {
   override name = 'DeadPushTokenError';
 }
 
-/** A user's preference can outlive its gateway's configuration. */
-export function requireSender<Name extends Channel>(senders: Senders, channel: Name): NonNullable<Senders[Name]> {
-  const sender = senders[channel];
-  if (!sender) throw new PermanentDeliveryError(`No gateway is configured for channel "${channel}"`);
-  return sender;
+/** A transient failure whose next attempt must wait at least `delayMs`. */
+export class RetryAfterError extends Error {
+  override name = 'RetryAfterError';
+  readonly delayMs: number;
+
+  constructor(message: string, delayMs: number) {
+    super(message);
+    this.delayMs = delayMs;
+  }
 }

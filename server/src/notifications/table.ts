@@ -1,9 +1,9 @@
 import { index, pgEnum, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { statusEvents } from '../db/tables.ts';
 
-export const reminderKind = pgEnum('reminder_kind', ['free_storage_ending', 'hold_ending']);
+export const reminderKindEnum = pgEnum('reminder_kind', ['free_storage_ending', 'hold_ending']);
 
-export type ReminderKind = (typeof reminderKind.enumValues)[number];
+export type ReminderKind = (typeof reminderKindEnum.enumValues)[number];
 
 /** A row is deleted in the transaction that enqueues its notifications, so a reminder is dispatched at most once. */
 export const reminders = pgTable(
@@ -13,7 +13,7 @@ export const reminders = pgTable(
     statusEventId: uuid('status_event_id')
       .notNull()
       .references(() => statusEvents.id, { onDelete: 'cascade' }),
-    kind: reminderKind('kind').notNull(),
+    kind: reminderKindEnum('kind').notNull(),
     dueAt: timestamp('due_at', { withTimezone: true }).notNull(),
   },
   (table) => [

@@ -106,6 +106,16 @@ describe('a failed send', () => {
     expect(server.logLines.at(-1)).toMatch(/550 No mailbox for \[redacted\].*Message not delivered/);
   });
 
+  it('is logged with the IDs of its user and status event', async () => {
+    senders.email.send.mockRejectedValue(new PermanentDeliveryError('550 Mailbox disabled'));
+
+    const { userId, events } = await createPackage(await createUser(server), { status: 'arrived' });
+    await waitForDueJobs(server);
+
+    const logLine = server.logLines.findLast((line) => line.includes('Message not delivered'));
+    expect(JSON.parse(logLine!)).toMatchObject({ userId, statusEventId: events.at(-1)!.id });
+  });
+
   it('is logged after its last attempt', async () => {
     senders.email.send.mockRejectedValue(new Error('451 Try again later'));
     await enqueueEmail();

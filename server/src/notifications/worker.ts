@@ -3,7 +3,7 @@ import type { Logger } from '../logger.ts';
 import { MINUTE_MS } from '../time.ts';
 import { runJobs } from './jobRunner.ts';
 import { startPeriodicTask, type PeriodicTask } from './periodicTasks.ts';
-import { deleteExhaustedJobs, releaseStaleLocks } from './queueMaintenance.ts';
+import { deleteExhaustedJobs, deleteUnclaimedJobs, releaseStaleLocks } from './queueMaintenance.ts';
 import { dispatchDueReminders } from './reminders.ts';
 import type { Senders } from './senders.ts';
 import { createTaskLists } from './tasks.ts';
@@ -11,15 +11,22 @@ import { createTaskLists } from './tasks.ts';
 /** Each of the three channels keeps one connection for LISTEN; the rest serve queries. */
 const POOL_SIZE = 9;
 
-const NOTIFICATION_PERIODIC_TASKS: PeriodicTask[] = [
-  { name: 'release_stale_locks', intervalMs: 10_000, run: releaseStaleLocks },
-  { name: 'delete_exhausted_jobs', intervalMs: MINUTE_MS, run: deleteExhaustedJobs },
-  {
-    name: 'dispatch_due_reminders',
-    intervalMs: MINUTE_MS,
-    run: (database) => dispatchDueReminders(database, new Date()),
-  },
-];
+function createNotificationPeriodicTasks(taskNames: string[], logger: Logger): PeriodicTask[] {
+  return [
+    { name: 'release_stale_locks', intervalMs: 10_000, run: releaseStaleLocks },
+    { name: 'delete_exhausted_jobs', intervalMs: MINUTE_MS, run: deleteExhaustedJobs },
+    {
+      name: 'delete_unclaimed_jobs',
+      intervalMs: 60 * MINUTE_MS,
+      run: (database) => deleteUnclaimedJobs(database, taskNames, logger),
+    },
+    {
+      name: 'dispatch_due_reminders',
+      intervalMs: MINUTE_MS,
+      run: (database) => dispatchDueReminders(database, new Date()),
+    },
+  ];
+}
 
 interface WorkerOptions {
   databaseUrl: string;
@@ -43,9 +50,10 @@ export async function startWorker(options: WorkerOptions): Promise<Worker> {
   const database = await connectDatabase({ url: databaseUrl, logger, poolSize: POOL_SIZE });
   const abortController = new AbortController();
 
-  const taskLists = Object.values(createTaskLists({ database, secretKey, senders, logger }));
+  const taskLists = createTaskLists({ database, secretKey, senders, logger });
+  const taskNames = taskLists.flatMap((taskList) => Object.keys(taskList));
   const runners = taskLists.map((taskList) => runJobs(taskList, { database, logger, signal: abortController.signal }));
-  const stopFunctions = [...NOTIFICATION_PERIODIC_TASKS, ...periodicTasks].map((task) =>
+  const stopFunctions = [...createNotificationPeriodicTasks(taskNames, logger), ...periodicTasks].map((task) =>
     startPeriodicTask(task, database, logger),
   );
 

@@ -17,7 +17,7 @@ export async function requestPhoneCode(
 ): Promise<void> {
   assertSmsIsAvailable(channelAvailability);
   await limitCodeRequests(rateLimiter, phone, clientAddress);
-  await rateLimiter.consume('dailyTextCodesPerAccount', userId);
+  await rateLimiter.consume('dailySmsCodesPerAccount', userId);
   await runTransaction(database, async (transaction) => {
     await lockUser(transaction, userId);
     const code = await issueVerificationCode(transaction, secretKey, { subject: userId, purpose: PURPOSE }, phone);

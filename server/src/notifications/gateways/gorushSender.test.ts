@@ -2,6 +2,7 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { startGorushMock, type GorushNotification } from '../../../tests/gateways/gorushMock.ts';
 import { startHttpServer } from '../../../tests/gateways/httpServer.ts';
+import { MINUTE_MS } from '../../time.ts';
 import { DeadPushTokenError, PermanentDeliveryError, type PushMessage } from '../senders.ts';
 import { createGorushSender } from './gorushSender.ts';
 
@@ -104,6 +105,15 @@ it.each(['TooManyRequests', 'ServiceUnavailable', 'Internal error encountered.',
     await expect(sendPush(gorush.url)).rejects.not.toBeInstanceOf(PermanentDeliveryError);
   },
 );
+
+it.each([
+  [15, 'ServiceUnavailable'],
+  [1, 'Quota exceeded.'],
+])('reports a %i-minute retry delay for "%s"', async (minutes, reason) => {
+  const gorush = await startGorush(reason);
+
+  await expect(sendPush(gorush.url)).rejects.toMatchObject({ delayMs: minutes * MINUTE_MS });
+});
 
 it('reports a platform that gorush has disabled', async () => {
   const server = await startHttpServer(() => Response.json({ success: 'ok', counts: 0, logs: [] }));

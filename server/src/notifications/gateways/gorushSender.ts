@@ -1,7 +1,10 @@
 import { z } from 'zod';
+
+import { MINUTE_MS } from '../../time.ts';
 import {
   DeadPushTokenError,
   PermanentDeliveryError,
+  RetryAfterError,
   SEND_TIMEOUT_MS,
   type PushMessage,
   type PushSender,
@@ -18,6 +21,8 @@ const DEAD_TOKEN_REASON =
   /^(Unregistered|ExpiredToken|NotRegistered)$|Requested entity was not found|not a valid FCM registration token/i;
 const PERMANENT_REASON =
   /^(BadDeviceToken|DeviceTokenNotForTopic|PayloadTooLarge)$|sender.?id.mismatch|invalid.argument|too big/i;
+const APNS_SERVER_ERROR_REASON = /^(InternalServerError|ServiceUnavailable|Shutdown)$/;
+const FCM_QUOTA_REASON = /quota/i;
 
 const gorushResponseSchema = z.object({
   counts: z.number(),
@@ -35,10 +40,10 @@ interface GorushOptions {
 /** expo-notifications exposes `data.body` as the notification's data on both platforms. */
 function buildNotification(message: PushMessage, bundleId: string): Record<string, unknown> {
   const { recipient, platform, title, body, deduplicationKey, packageId } = message;
-  const common = { tokens: [recipient], platform: GORUSH_PLATFORM[platform], title, message: body };
+  const commonFields = { tokens: [recipient], platform: GORUSH_PLATFORM[platform], title, message: body };
   if (platform === 'ios') {
     return {
-      ...common,
+      ...commonFields,
       topic: bundleId,
       push_type: 'alert',
       sound: 'default',
@@ -47,7 +52,7 @@ function buildNotification(message: PushMessage, bundleId: string): Record<strin
     };
   }
   return {
-    ...common,
+    ...commonFields,
     // A tap while the app is in the background exposes only `data`, so the text is repeated there.
     data: { title, message: body, body: { packageId }, tag: deduplicationKey },
     android: { priority: 'high', notification: { channel_id: ANDROID_CHANNEL_ID, tag: deduplicationKey } },
@@ -58,6 +63,9 @@ function classifyFailure(reason: string): Error {
   const message = `Push service rejected the notification: ${reason}`;
   if (DEAD_TOKEN_REASON.test(reason)) return new DeadPushTokenError(message);
   if (PERMANENT_REASON.test(reason)) return new PermanentDeliveryError(message);
+  // gorush does not forward Retry-After, so these are the delays that Apple and Google document.
+  if (APNS_SERVER_ERROR_REASON.test(reason)) return new RetryAfterError(message, 15 * MINUTE_MS);
+  if (FCM_QUOTA_REASON.test(reason)) return new RetryAfterError(message, MINUTE_MS);
   return new Error(message);
 }
 

@@ -1,4 +1,4 @@
-import { PermanentDeliveryError } from '../senders.ts';
+import { PermanentDeliveryError, RetryAfterError } from '../senders.ts';
 
 /**
  * Statuses that reject the message itself. Others, 401 and 404 included, point to an outage or to the operator's
@@ -13,6 +13,11 @@ interface GatewayRequest {
   headers?: Record<string, string>;
   body: unknown;
   timeoutMs: number;
+}
+
+/** `retryAfter` is a number of seconds or an HTTP date. Returns NaN for any other value. */
+function parseRetryDelayMs(retryAfter: string): number {
+  return /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : Date.parse(retryAfter) - Date.now();
 }
 
 /** Returns the response body. Errors leave it out, because a gateway may echo a verification code. */
@@ -31,5 +36,7 @@ export async function postJson({ url, token, headers, body, timeoutMs }: Gateway
   if (response.ok) return responseBody;
 
   const message = `Gateway ${new URL(url).host} responded with status ${response.status}`;
-  throw PERMANENT_STATUSES.has(response.status) ? new PermanentDeliveryError(message) : new Error(message);
+  if (PERMANENT_STATUSES.has(response.status)) throw new PermanentDeliveryError(message);
+  const retryDelayMs = parseRetryDelayMs(response.headers.get('Retry-After') ?? '');
+  throw retryDelayMs > 0 ? new RetryAfterError(message, retryDelayMs) : new Error(message);
 }

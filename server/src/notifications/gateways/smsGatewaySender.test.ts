@@ -1,5 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 
+import { setClock } from '../../../tests/clock.ts';
 import { startHttpServer } from '../../../tests/gateways/httpServer.ts';
 import { PermanentDeliveryError, type SmsMessage } from '../senders.ts';
 import { createSmsGatewaySender } from './smsGatewaySender.ts';
@@ -52,6 +53,19 @@ it.each([401, 404, 429, 500, 503])('treats status %i as transient', async (statu
   const { url } = await startGateway(() => new Response(null, { status }));
 
   await expect(createSmsGatewaySender({ url }).send(MESSAGE)).rejects.not.toBeInstanceOf(PermanentDeliveryError);
+});
+
+it.each(['120', 'Sat, 09 Jan 2027 12:02:00 GMT'])('reports the delay of Retry-After: %s', async (retryAfter) => {
+  setClock('2027-01-09T12:00Z');
+  const { url } = await startGateway(() => new Response(null, { status: 429, headers: { 'Retry-After': retryAfter } }));
+
+  await expect(createSmsGatewaySender({ url }).send(MESSAGE)).rejects.toMatchObject({ delayMs: 120_000 });
+});
+
+it('ignores a malformed Retry-After', async () => {
+  const { url } = await startGateway(() => new Response(null, { status: 503, headers: { 'Retry-After': 'soon' } }));
+
+  await expect(createSmsGatewaySender({ url }).send(MESSAGE)).rejects.toMatchObject({ name: 'Error' });
 });
 
 it('does not follow a redirect', async () => {

@@ -3,8 +3,8 @@ import type { LocationRow } from '../../locations/table.ts';
 import type { Carrier } from '../../tracking/carrier.ts';
 import type { ReminderKind } from '../table.ts';
 
-/** `past_arrival` is an arrival whose delivery was delayed until after the package had left the location. */
-export type NotificationKind = 'arrived' | 'past_arrival' | 'picked_up' | 'returned' | ReminderKind;
+/** `past_arrival` and `past_return` report an event that a later one superseded before the message was sent. */
+export type NotificationKind = 'arrived' | 'past_arrival' | 'picked_up' | 'returned' | 'past_return' | ReminderKind;
 
 /** The facts that every channel's message is composed from. */
 export interface PackageNotification {

@@ -6,6 +6,7 @@ export const HEADINGS: Record<NotificationKind, string> = {
   past_arrival: 'Package arrived',
   picked_up: 'Picked up',
   returned: 'Returned to sender',
+  past_return: 'Returned, then delivered again',
   free_storage_ending: 'Free storage ends soon',
   hold_ending: 'Last days to pick up',
 };
@@ -33,11 +34,13 @@ export function composeSummary(notification: PackageNotification, { packageName,
     case 'arrived':
       return `${packageName} arrived at ${locationName}. Fee ${fee}. Pick up by ${holdEnd}.`;
     case 'past_arrival':
-      return `${packageName} arrived at ${locationName} earlier. The package has since left the store.`;
+      return `${packageName} arrived at ${locationName} earlier. Its status has since changed. See the app for the latest.`;
     case 'picked_up':
       return `${packageName} picked up from ${locationName}. Not you? Call the store.`;
     case 'returned':
       return `${packageName} returned to sender by ${locationName}. You owe nothing.`;
+    case 'past_return':
+      return `${packageName} sent back by ${locationName} earlier, then delivered again. See the app for the latest.`;
     case 'free_storage_ending':
       return `${packageName} still at ${locationName}. Storage is free through ${freeStorageEnd}, then ${dailyFee} a day.`;
     case 'hold_ending':
