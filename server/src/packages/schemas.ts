@@ -94,7 +94,6 @@ export const packageUpdateSchema = z
   })
   .openapi('PackageUpdate');
 
-export type StatusEvent = z.infer<typeof statusEventSchema>;
 export type Package = z.infer<typeof packageSchema>;
 export type PackageList = z.infer<typeof packageListSchema>;
 export type NewPackage = z.infer<typeof newPackageSchema>;

@@ -104,6 +104,5 @@ export const staffPackageListSchema = z
 export type StaffEvent = z.infer<typeof staffEventSchema>;
 export type PackageSummary = z.infer<typeof packageSummarySchema>;
 export type StaffEventResult = z.infer<typeof staffEventResultSchema>;
-export type StaffPackage = z.infer<typeof staffPackageSchema>;
 export type StaffPackageQuery = z.infer<typeof staffPackageQuerySchema>;
 export type StaffPackageList = z.infer<typeof staffPackageListSchema>;
