@@ -2,9 +2,9 @@ import { create } from 'zustand';
 
 import type { Package } from '@/apis/generated';
 import { fetchPackages } from '@/apis/packages';
-import { logFailure } from '@/services/errorLog';
 
 import { getPackageCache, type PackageSnapshot } from './storage/packageCache';
+import { createUserCache } from './storage/userCache';
 
 type PackageState = PackageSnapshot & { ownerId: string | null; isRefreshing: boolean; hasRefreshFailed: boolean };
 
@@ -21,22 +21,13 @@ export const usePackageStore = create<PackageState>(() => ({
 
 let latestRequest: Promise<unknown> | null = null;
 
-async function updateSnapshot(change: Partial<PackageSnapshot>): Promise<void> {
-  usePackageStore.setState(change);
-  const { ownerId, isRefreshing, hasRefreshFailed, ...snapshot } = usePackageStore.getState();
-  if (ownerId) await getPackageCache(ownerId).write(snapshot).catch(logFailure('Caching packages'));
-}
+const cache = createUserCache(usePackageStore, getPackageCache);
 
-export async function openPackages(userId: string): Promise<void> {
-  const snapshot = await getPackageCache(userId).read();
-  usePackageStore.setState({ ...usePackageStore.getInitialState(), ...snapshot, ownerId: userId });
-}
+export const openPackages = cache.open;
 
-export async function closePackages(): Promise<void> {
-  const { ownerId } = usePackageStore.getState();
+export function closePackages(): Promise<void> {
   latestRequest = null;
-  usePackageStore.setState(usePackageStore.getInitialState());
-  if (ownerId) await getPackageCache(ownerId).remove().catch(logFailure('Removing cached packages'));
+  return cache.close();
 }
 
 /** Of overlapping calls, only the latest applies its response. */
@@ -50,7 +41,7 @@ export async function refreshPackages(): Promise<void> {
   if (request !== latestRequest) return;
 
   usePackageStore.setState({ isRefreshing: false, hasRefreshFailed: !result.ok });
-  if (result.ok) await updateSnapshot({ ...result.data, updatedAt: new Date().toISOString() });
+  if (result.ok) await cache.update({ ...result.data, updatedAt: new Date().toISOString() });
 }
 
 async function replacePackage(packageId: string, replacements: Package[]): Promise<void> {
@@ -58,7 +49,7 @@ async function replacePackage(packageId: string, replacements: Package[]): Promi
   if (usePackageStore.getState().isRefreshing) void refreshPackages();
 
   const otherPackages = usePackageStore.getState().packages.filter(({ id }) => id !== packageId);
-  await updateSnapshot({ packages: [...replacements, ...otherPackages] });
+  await cache.update({ packages: [...replacements, ...otherPackages] });
 }
 
 export function cachePackage(savedPackage: Package): Promise<void> {

@@ -5,9 +5,9 @@ import { describeFailure } from '@/apis/failure';
 import { zNotificationPrefs } from '@/apis/generated/zod.gen';
 import { fetchPrefs, putPrefs } from '@/apis/prefs';
 import type { Channel } from '@/lib/channels';
-import { logFailure } from '@/services/errorLog';
 
-import { createPersistedValue, type PersistedValue } from './storage/persistedValue';
+import { createPersistedValue } from './storage/persistedValue';
+import { createUserCache } from './storage/userCache';
 import { showToast } from './toast';
 
 const snapshotSchema = z.object({
@@ -30,26 +30,12 @@ export const usePrefsStore = create<PrefsState>(() => ({
   hasRefreshFailed: false,
 }));
 
-function getPrefsCache(userId: string): PersistedValue<PrefsSnapshot> {
-  return createPersistedValue({ key: `prefs.${userId}`, version: 1, schema: snapshotSchema });
-}
+const cache = createUserCache(usePrefsStore, (userId) =>
+  createPersistedValue({ key: `prefs.${userId}`, version: 1, schema: snapshotSchema }),
+);
 
-async function updateSnapshot(change: Partial<PrefsState>): Promise<void> {
-  usePrefsStore.setState(change);
-  const { ownerId, hasRefreshFailed, ...snapshot } = usePrefsStore.getState();
-  if (ownerId) await getPrefsCache(ownerId).write(snapshot).catch(logFailure('Caching preferences'));
-}
-
-export async function openPrefs(userId: string): Promise<void> {
-  const snapshot = await getPrefsCache(userId).read();
-  usePrefsStore.setState({ ...usePrefsStore.getInitialState(), ...snapshot, ownerId: userId });
-}
-
-export async function closePrefs(): Promise<void> {
-  const { ownerId } = usePrefsStore.getState();
-  usePrefsStore.setState(usePrefsStore.getInitialState());
-  if (ownerId) await getPrefsCache(ownerId).remove().catch(logFailure('Removing cached preferences'));
-}
+export const openPrefs = cache.open;
+export const closePrefs = cache.close;
 
 export async function refreshPrefs(): Promise<void> {
   const { ownerId, prefs: prefsBeforeRequest } = usePrefsStore.getState();
@@ -61,7 +47,7 @@ export async function refreshPrefs(): Promise<void> {
   if (currentState.ownerId !== ownerId || currentState.prefs !== prefsBeforeRequest) return;
 
   if (!result.ok) return usePrefsStore.setState({ hasRefreshFailed: true });
-  await updateSnapshot({ prefs: result.data, updatedAt: new Date().toISOString(), hasRefreshFailed: false });
+  await cache.update({ prefs: result.data, updatedAt: new Date().toISOString(), hasRefreshFailed: false });
 }
 
 /** Resolves to whether the server saved the change. A failure is shown as a toast. */
@@ -74,10 +60,10 @@ export async function saveChannel(channel: Channel, isOn: boolean): Promise<bool
 
   // The response's other channels may predate a concurrent change.
   const prefs = usePrefsStore.getState().prefs ?? result.data;
-  await updateSnapshot({ prefs: { ...prefs, [channel]: isOn }, hasRefreshFailed: false });
+  await cache.update({ prefs: { ...prefs, [channel]: isOn }, hasRefreshFailed: false });
   return true;
 }
 
 export function recordPushChoice(): Promise<void> {
-  return updateSnapshot({ hasChosenPush: true });
+  return cache.update({ hasChosenPush: true });
 }
