@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +20,9 @@ export function DestinationField({ control, isReadOnly }: DestinationFieldProps)
   const title = location?.name ?? (isDefault ? 'Your default location' : 'Choose a location');
   const subtitle = location && `${location.city}, ${location.region}${isDefault ? ' · Your default' : ''}`;
   const error = fieldState.error?.message;
+
+  // The form focuses its first invalid field, and this one can be below the visible area.
+  useImperativeHandle(field.ref, () => ({ focus: () => setIsPickerVisible(true) }), []);
 
   return (
     <Field

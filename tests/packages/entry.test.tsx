@@ -65,14 +65,14 @@ it('shows an invalid number’s error and keeps its text', async () => {
   expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('1234');
 });
 
-it('asks for a destination when the user has no default', async () => {
+it('opens the picker when Save lacks only a destination', async () => {
   const shopper = createShopper();
   shopper.account.user.defaultLocationId = null;
   await launchPackages(shopper);
 
   await addTracking();
 
-  expect(screen.getByText('Choose where this package is going.')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^Tyee Parcel Stop/ })).toBeOnTheScreen();
 });
 
 it('saves the destination chosen in the picker', async () => {
