@@ -26,7 +26,6 @@ export { ScreenScroll } from './ScreenScroll';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton, SkeletonBlock } from './Skeleton';
-export { TextField } from './TextField';
 export { TitleBar } from './TitleBar';
 export { ToastHost } from './ToastHost';
 export { Toggle } from './Toggle';

@@ -78,5 +78,4 @@ export type HoursInterval = z.infer<typeof hoursIntervalSchema>;
 export type PriceRow = z.infer<typeof priceRowSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type TimezoneOffset = z.infer<typeof timezoneOffsetSchema>;
-export type TimezoneOffsets = z.infer<typeof timezoneOffsetsSchema>;
 export type Directory = z.infer<typeof directorySchema>;
