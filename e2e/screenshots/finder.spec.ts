@@ -44,8 +44,8 @@ test('without an origin', async ({ page }) => {
 
 test('a US shopper selects a pin', async ({ page }) => {
   await openMap(page, await createUser());
-  await submitSearch(page, '10001');
-  await getButton(page, /^Northside Market/).click();
+  await submitSearch(page, '10010');
+  await pressClustersUntilPin(page);
   await captureMapAndList(page, 'nearby');
 });
 
