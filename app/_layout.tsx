@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RootStack } from '@/components/shell/RootStack';
 import { UnreadableSessionScreen } from '@/components/shell/UnreadableSessionScreen';
-import { useAppStartup } from '@/hooks/useAppStartup';
+import { useAppStartup } from '@/hooks/shell/useAppStartup';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 

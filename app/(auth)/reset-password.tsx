@@ -4,7 +4,7 @@ import { EmailField, NewPasswordField } from '@/components/auth/accountFields';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CodeSheet } from '@/components/auth/CodeSheet';
 import { FormFooter } from '@/components/core';
-import { usePasswordResetForm } from '@/hooks/useAuthForms';
+import { usePasswordResetForm } from '@/hooks/account/useAuthForms';
 
 export default function PasswordResetRoute(): ReactElement {
   const { form, submitForm, prompt } = usePasswordResetForm();

@@ -4,7 +4,7 @@ import { EmailField } from '@/components/auth/accountFields';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CodeSheet } from '@/components/auth/CodeSheet';
 import { FormFooter } from '@/components/core';
-import { useCodeSignInForm } from '@/hooks/useAuthForms';
+import { useCodeSignInForm } from '@/hooks/account/useAuthForms';
 
 export default function CodeSignInRoute(): ReactElement {
   const { form, submitForm, prompt } = useCodeSignInForm();

@@ -6,8 +6,8 @@ import { EmailField, PasswordField } from '@/components/auth/accountFields';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button, FormFooter } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import { useSignInForm } from '@/hooks/useAuthForms';
-import { useReturnParams } from '@/hooks/useSignedInRedirect';
+import { useSignInForm } from '@/hooks/account/useAuthForms';
+import { useReturnParams } from '@/hooks/account/useSignedInRedirect';
 
 export default function SignInRoute(): ReactElement {
   const { form, submitForm } = useSignInForm();

@@ -8,9 +8,9 @@ import { CodeSheet } from '@/components/auth/CodeSheet';
 import { CountryOptions } from '@/components/auth/CountryOptions';
 import { Button, Field, FormFooter } from '@/components/core';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
-import { useSignUpForm } from '@/hooks/useAuthForms';
+import { useSignUpForm } from '@/hooks/account/useAuthForms';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useReturnParams } from '@/hooks/useSignedInRedirect';
+import { useReturnParams } from '@/hooks/account/useSignedInRedirect';
 
 export default function SignUpRoute(): ReactElement {
   const { form, submitForm, prompt } = useSignUpForm();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { WelcomeHero } from '@/components/auth/WelcomeHero';
 import { Button, Screen, ScreenScroll } from '@/components/core';
-import { useReturnParams, useSignedInRedirect } from '@/hooks/useSignedInRedirect';
+import { useReturnParams, useSignedInRedirect } from '@/hooks/account/useSignedInRedirect';
 import { updateSession } from '@/store/session';
 
 function browseAsGuest(): void {

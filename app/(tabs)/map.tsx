@@ -6,7 +6,7 @@ import { LocationListView } from '@/components/locations/LocationListView';
 import { FinderLayout } from '@/components/map/FinderLayout';
 import { PositionFailureDialog } from '@/components/map/PositionFailureDialog';
 import { SearchSuggestions } from '@/components/map/SearchSuggestions';
-import { useFinder } from '@/hooks/useFinder';
+import { useFinder } from '@/hooks/finder/useFinder';
 
 export default function MapRoute(): ReactElement {
   const finder = useFinder();

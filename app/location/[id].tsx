@@ -5,7 +5,7 @@ import { Button, EmptyState, NavigationBar, Screen, ScreenScroll } from '@/compo
 import { DirectoryError } from '@/components/locations/DirectoryError';
 import { LocationDetails } from '@/components/locations/LocationDetails';
 import { LocationDetailsSkeleton } from '@/components/locations/LocationDetailsSkeleton';
-import { useLocationLookup } from '@/hooks/useLocationLookup';
+import { useLocationLookup } from '@/hooks/finder/useLocationLookup';
 
 export default function LocationRoute(): ReactElement {
   const lookup = useLocationLookup(useLocalSearchParams<{ id: string }>().id);

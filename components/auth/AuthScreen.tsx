@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, FormLayout, NavigationBar, Screen } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import { useSignedInRedirect } from '@/hooks/useSignedInRedirect';
+import { useSignedInRedirect } from '@/hooks/account/useSignedInRedirect';
 import { goBack } from '@/services/navigation';
 
 type AuthScreenProps = { title: string; subtitle: string; footer: ReactNode; children: ReactNode };

@@ -5,7 +5,7 @@ import type OTPTextInput from 'react-native-otp-textinput';
 import { describeFailure } from '@/apis/failure';
 import { Button, FieldMessage } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import type { CodePrompt } from '@/hooks/useCodeVerification';
+import type { CodePrompt } from '@/hooks/account/useCodeVerification';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { CODE_LENGTH } from '@/lib/verificationCode';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText, BottomSheet } from '@/components/core';
-import type { CodePrompt } from '@/hooks/useCodeVerification';
+import type { CodePrompt } from '@/hooks/account/useCodeVerification';
 
 import { CodeEntry } from './CodeEntry';
 

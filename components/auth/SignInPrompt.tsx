@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, type IconName } from '@/components/core';
-import { useSignInLinks } from '@/hooks/useSignInLinks';
+import { useSignInLinks } from '@/hooks/account/useSignInLinks';
 
 type SignInPromptProps = { icon: IconName; title: string; message: string };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, ScreenScroll } from '@/components/core';
-import type { LocationListState } from '@/hooks/useLocationList';
+import type { LocationListState } from '@/hooks/finder/useLocationList';
 import { formatNoMatchMessage, hasActiveFilter, NO_FILTERS, type LocationFilters } from '@/lib/locationFilters';
 import { refreshDirectory } from '@/store/directory';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/apis/generated';
 import { spacing } from '@/constants/theme';
-import { useLocationActions } from '@/hooks/useLocationActions';
+import { useLocationActions } from '@/hooks/finder/useLocationActions';
 import { openDirections } from '@/store/deviceActions';
 
 import { ActionTile } from './ActionTile';

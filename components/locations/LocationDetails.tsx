@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Location } from '@/apis/generated';
 import { NavigationBar, Notice, ScreenScroll } from '@/components/core';
 import { textVariants } from '@/constants/theme';
-import { useSignInLinks } from '@/hooks/useSignInLinks';
+import { useSignInLinks } from '@/hooks/account/useSignInLinks';
 import { useCurrentUser } from '@/store/session';
 
 import { DirectoryOfflineBanner } from './DirectoryOfflineBanner';

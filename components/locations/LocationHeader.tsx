@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Location } from '@/apis/generated';
 import { AppText, Badge } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import { useLocationSummary } from '@/hooks/useLocationSummary';
+import { useLocationSummary } from '@/hooks/finder/useLocationSummary';
 
 import { OpenStateText } from './OpenStateText';
 

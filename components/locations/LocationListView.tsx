@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import type { Finder } from '@/hooks/useFinder';
-import { useLocationList } from '@/hooks/useLocationList';
+import type { Finder } from '@/hooks/finder/useFinder';
+import { useLocationList } from '@/hooks/finder/useLocationList';
 
 import { EmptyLocationList } from './EmptyLocationList';
 import { LocationRow } from './LocationRow';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Location } from '@/apis/generated';
 import { EmptyState, ScreenScroll, SearchField } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import { usePickerLocations } from '@/hooks/usePickerLocations';
+import { usePickerLocations } from '@/hooks/finder/usePickerLocations';
 
 import { LocationPickerRow } from './LocationPickerRow';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Location } from '@/apis/generated';
 import { AppText, Icon, ListRow, Touchable } from '@/components/core';
 import { colors, spacing } from '@/constants/theme';
-import { useLocationSummary } from '@/hooks/useLocationSummary';
+import { useLocationSummary } from '@/hooks/finder/useLocationSummary';
 
 import { LocationIcon } from './LocationIcon';
 

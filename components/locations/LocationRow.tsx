@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Location } from '@/apis/generated';
 import { AppText, Badge, cardStyle, Touchable } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import { useLocationSummary } from '@/hooks/useLocationSummary';
-import { useOpenStateDescription } from '@/hooks/useOpenStateDescription';
+import { useLocationSummary } from '@/hooks/finder/useLocationSummary';
+import { useOpenStateDescription } from '@/hooks/finder/useOpenStateDescription';
 
 import { LocationIcon } from './LocationIcon';
 import { LowestPriceText } from './LowestPriceText';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Location } from '@/apis/generated';
 import { AppText } from '@/components/core';
 import type { ColorName } from '@/constants/theme';
-import { useOpenStateDescription, type OpenStateDetailKind } from '@/hooks/useOpenStateDescription';
+import { useOpenStateDescription, type OpenStateDetailKind } from '@/hooks/finder/useOpenStateDescription';
 import type { OpenState } from '@/lib/openingHours';
 
 type OpenStateTextProps = { location: Location; detailKind?: OpenStateDetailKind; suffix?: string | null };

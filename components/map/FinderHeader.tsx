@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
-import type { Finder } from '@/hooks/useFinder';
+import type { Finder } from '@/hooks/finder/useFinder';
 
 import { FilterChips } from './FilterChips';
 import { FinderNotices } from './FinderNotices';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/theme';
-import type { Finder } from '@/hooks/useFinder';
+import type { Finder } from '@/hooks/finder/useFinder';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { FinderHeader } from './FinderHeader';

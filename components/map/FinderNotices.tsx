@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Notice } from '@/components/core';
 import { DirectoryOfflineBanner } from '@/components/locations/DirectoryOfflineBanner';
 import { colors } from '@/constants/theme';
-import type { Finder } from '@/hooks/useFinder';
+import type { Finder } from '@/hooks/finder/useFinder';
 import { formatNoMatchMessage } from '@/lib/locationFilters';
 
 type FinderNoticesProps = { finder: Finder };

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAP_ATTRIBUTION_HEIGHT, mapHeaderGradient } from '@/constants/mapTheme';
 import { spacing } from '@/constants/theme';
-import type { Finder } from '@/hooks/useFinder';
-import { useLocationMap } from '@/hooks/useLocationMap';
+import type { Finder } from '@/hooks/finder/useFinder';
+import { useLocationMap } from '@/hooks/finder/useLocationMap';
 import { useServices } from '@/services/context';
 
 import { NearMeButton } from './NearMeButton';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, SearchField, Touchable } from '@/components/core';
 import { radii, sizes, spacing } from '@/constants/theme';
-import type { Finder } from '@/hooks/useFinder';
+import type { Finder } from '@/hooks/finder/useFinder';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { overlayStyle } from './overlayStyle';

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText, IconTile, ListRow, Notice } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import type { PlaceSearch } from '@/hooks/usePlaceSearch';
+import type { PlaceSearch } from '@/hooks/finder/usePlaceSearch';
 
 type SearchSuggestionsProps = { search: PlaceSearch; onLocate: () => void };
 

@@ -10,7 +10,7 @@ import { OpenStateText } from '@/components/locations/OpenStateText';
 import { motion, radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
-import { useLocationSummary } from '@/hooks/useLocationSummary';
+import { useLocationSummary } from '@/hooks/finder/useLocationSummary';
 import { openDirections } from '@/store/deviceActions';
 
 import { overlayStyle } from './overlayStyle';

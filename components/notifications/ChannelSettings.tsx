@@ -6,7 +6,7 @@ import { AppText, Notice } from '@/components/core';
 import { RowGroup } from '@/components/profile/RowGroup';
 import { VerifiedEmailField } from '@/components/profile/VerifiedEmailField';
 import { spacing } from '@/constants/theme';
-import { usePhoneVerification } from '@/hooks/usePhoneVerification';
+import { usePhoneVerification } from '@/hooks/account/usePhoneVerification';
 import { getActiveChannels } from '@/lib/channels';
 import { formatPhone } from '@/lib/phone';
 import { saveChannel } from '@/store/prefs';

@@ -9,7 +9,7 @@ import { VerifiedBadge } from '@/components/profile/VerifiedBadge';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
 import { spacing } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import type { PhoneVerification } from '@/hooks/usePhoneVerification';
+import type { PhoneVerification } from '@/hooks/account/usePhoneVerification';
 import { formatPhone } from '@/lib/phone';
 
 type PhoneFieldProps = { user: User; verification: PhoneVerification };

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Touchable } from '@/components/core';
 import { sizes, spacing, textVariants } from '@/constants/theme';
-import { usePushSetting } from '@/hooks/usePushSetting';
+import { usePushSetting } from '@/hooks/account/usePushSetting';
 
 import { ChannelRow } from './ChannelRow';
 

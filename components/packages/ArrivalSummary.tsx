@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Location } from '@/apis/generated';
 import { Notice } from '@/components/core';
-import { usePickupDetails } from '@/hooks/usePickupDetails';
+import { usePickupDetails } from '@/hooks/packages/usePickupDetails';
 import { formatCalendarDate } from '@/lib/dates';
 import type { ArrivedPackage } from '@/lib/packageFees';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, Field } from '@/components/core';
 import { spacing } from '@/constants/theme';
-import type { TrackingFormControl } from '@/hooks/useTrackingForm';
+import type { TrackingFormControl } from '@/hooks/packages/useTrackingForm';
 import { CARRIER_NAMES } from '@/lib/carriers';
 import { guessCarrier } from '@/lib/trackingForm';
 import { CARRIERS } from '@/server/src/tracking/carrier';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, ConfirmDialog } from '@/components/core';
-import { usePackageDeletion } from '@/hooks/usePackageDeletion';
+import { usePackageDeletion } from '@/hooks/packages/usePackageDeletion';
 import { getPackageTitle, isBeforeArrival, type ListedPackage } from '@/lib/packageList';
 
 type DeletePackageButtonProps = { listedPackage: ListedPackage; onDeleted?: () => void };

@@ -7,7 +7,7 @@ import { Button, Card, ListRow } from '@/components/core';
 import { LocationIcon } from '@/components/locations/LocationIcon';
 import { OpenStateText } from '@/components/locations/OpenStateText';
 import { spacing } from '@/constants/theme';
-import { useOpenStateDescription } from '@/hooks/useOpenStateDescription';
+import { useOpenStateDescription } from '@/hooks/finder/useOpenStateDescription';
 import { openDirections } from '@/store/deviceActions';
 
 type DestinationCardProps = { location: Location; subtitle?: string; onSharePickup?: () => void };

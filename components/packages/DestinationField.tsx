@@ -6,7 +6,7 @@ import { AppText, cardStyle, Field, IconTile, ListRow } from '@/components/core'
 import { LocationIcon } from '@/components/locations/LocationIcon';
 import { LocationPicker } from '@/components/locations/LocationPicker';
 import { colors, radii, spacing } from '@/constants/theme';
-import type { TrackingFormControl } from '@/hooks/useTrackingForm';
+import type { TrackingFormControl } from '@/hooks/packages/useTrackingForm';
 import { useLocationById } from '@/store/knownLocations';
 import { useCurrentUser } from '@/store/session';
 

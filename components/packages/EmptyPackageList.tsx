@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, ErrorState } from '@/components/core';
-import type { PackageListModel } from '@/hooks/usePackageList';
+import type { PackageListModel } from '@/hooks/packages/usePackageList';
 import { SEGMENT_LABELS } from '@/lib/packageList';
 import { refreshPackages } from '@/store/packages';
 

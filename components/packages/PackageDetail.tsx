@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { IconButton, NavigationBar, Screen, ScreenScroll } from '@/components/core';
-import { usePackagePullToRefresh } from '@/hooks/usePackagePullToRefresh';
+import { usePackagePullToRefresh } from '@/hooks/packages/usePackagePullToRefresh';
 import { isArrivedPackage, isChargedPackage } from '@/lib/packageFees';
 import { getPackageTitle, isSavedPackage, type ListedPackage } from '@/lib/packageList';
 import { goBack } from '@/services/navigation';

@@ -13,7 +13,7 @@ import {
   SkeletonBlock,
 } from '@/components/core';
 import { radii, spacing } from '@/constants/theme';
-import type { PackageLoadState } from '@/hooks/usePackageLoadState';
+import type { PackageLoadState } from '@/hooks/packages/usePackageLoadState';
 import { goBack } from '@/services/navigation';
 import { refreshPackages } from '@/store/packages';
 import { useCurrentUser } from '@/store/session';

@@ -5,8 +5,8 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { IconButton, ScreenScroll, SearchField, SegmentedControl, TitleBar } from '@/components/core';
 import { spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { usePackageList } from '@/hooks/usePackageList';
-import { usePackagePullToRefresh } from '@/hooks/usePackagePullToRefresh';
+import { usePackageList } from '@/hooks/packages/usePackageList';
+import { usePackagePullToRefresh } from '@/hooks/packages/usePackagePullToRefresh';
 import { formatRelativeTime } from '@/lib/dates';
 import { SEGMENT_LABELS } from '@/lib/packageList';
 

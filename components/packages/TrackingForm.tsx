@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FormFooter, FormLayout, FormTextField } from '@/components/core';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
-import { useTrackingForm } from '@/hooks/useTrackingForm';
+import { useTrackingForm } from '@/hooks/packages/useTrackingForm';
 import { isBeforeArrival, isSavedPackage, type ListedPackage } from '@/lib/packageList';
 
 import { CarrierField } from './CarrierField';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FieldMessage, FormTextField, IconButton } from '@/components/core';
-import type { TrackingFormControl } from '@/hooks/useTrackingForm';
+import type { TrackingFormControl } from '@/hooks/packages/useTrackingForm';
 import { describeCarrierGuess } from '@/lib/trackingForm';
 import { logFailure } from '@/services/errorLog';
 import { showToast } from '@/store/toast';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { Country } from '@/apis/generated';
 import { CountryOptions } from '@/components/auth/CountryOptions';
 import { AppText, BottomSheet, IconTile, ListRow } from '@/components/core';
-import { useProfileUpdate } from '@/hooks/useProfileUpdate';
+import { useProfileUpdate } from '@/hooks/account/useProfileUpdate';
 import { COUNTRY_NAMES } from '@/lib/countries';
 
 type CountryRowProps = { country: Country };

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { Location } from '@/apis/generated';
 import { IconTile, ListRow } from '@/components/core';
 import { LocationPicker } from '@/components/locations/LocationPicker';
-import { useProfileUpdate } from '@/hooks/useProfileUpdate';
+import { useProfileUpdate } from '@/hooks/account/useProfileUpdate';
 import { useLocationById } from '@/store/knownLocations';
 
 type DefaultLocationRowProps = { locationId: string | null };

@@ -4,7 +4,7 @@ import { EmailField, PasswordField } from '@/components/auth/accountFields';
 import { CodeSheet } from '@/components/auth/CodeSheet';
 import { AppText, FormFooter, FormLayout } from '@/components/core';
 import { DiscardDialog } from '@/components/shell/DiscardDialog';
-import { useEmailChangeForm } from '@/hooks/useEmailChangeForm';
+import { useEmailChangeForm } from '@/hooks/account/useEmailChangeForm';
 
 type EmailChangeFormProps = { currentEmail: string };
 

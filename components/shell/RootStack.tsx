@@ -5,10 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '@/components/core';
 import { PushOfferDialog } from '@/components/notifications/PushOfferDialog';
 import { colors } from '@/constants/theme';
-import { useNotificationSync } from '@/hooks/useNotificationSync';
-import { usePushMessages } from '@/hooks/usePushMessages';
-import { useServerSync } from '@/hooks/useServerSync';
-import { useSignOutRedirect } from '@/hooks/useSignOutRedirect';
+import { useNotificationSync } from '@/hooks/shell/useNotificationSync';
+import { usePushMessages } from '@/hooks/shell/usePushMessages';
+import { useServerSync } from '@/hooks/shell/useServerSync';
+import { useSignOutRedirect } from '@/hooks/shell/useSignOutRedirect';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { NavigationBar, Screen } from '@/components/core';
 import { PackageFallback } from '@/components/packages/PackageFallback';
 import { TrackingForm } from '@/components/packages/TrackingForm';
-import { useRoutePackage } from '@/hooks/useRoutePackage';
+import { useRoutePackage } from '@/hooks/packages/useRoutePackage';
 
 export default function EditTrackingRoute(): ReactElement {
   const { listedPackage, loadState } = useRoutePackage();

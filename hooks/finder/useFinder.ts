@@ -7,10 +7,10 @@ import { useServices } from '@/services/context';
 import { useDirectoryStore } from '@/store/directory';
 import { refreshPositionOrigin, restoreOrigin, useSearchStore, type SearchOrigin } from '@/store/search';
 
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '../useAndroidBack';
 import { useFilteredLocations } from './useFilteredLocations';
 import { useNearMe, type NearMe } from './useNearMe';
-import { useOnResume } from './useOnResume';
+import { useOnResume } from '../useOnResume';
 import { usePlaceSearch, type PlaceSearch } from './usePlaceSearch';
 
 type ViewMode = 'map' | 'list';

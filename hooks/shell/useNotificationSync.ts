@@ -8,7 +8,7 @@ import { refreshPrefs } from '@/store/prefs';
 import { registerPushToken, syncPushRegistration } from '@/store/push';
 import { onSessionEnd, useSessionStore } from '@/store/session';
 
-import { useOnResume } from './useOnResume';
+import { useOnResume } from '../useOnResume';
 
 function syncNotifications(pushGateway: PushGateway): void {
   void refreshPrefs();

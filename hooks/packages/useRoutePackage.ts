@@ -5,7 +5,7 @@ import { findPackage, type ListedPackage } from '@/lib/packageList';
 import { usePackageStore } from '@/store/packages';
 
 import { useListedPackages } from './useListedPackages';
-import { useOnValueChange } from './useOnValueChange';
+import { useOnValueChange } from '../useOnValueChange';
 import { type PackageLoadState, usePackageLoadState } from './usePackageLoadState';
 
 type RoutePackage = { listedPackage: ListedPackage | undefined; loadState: PackageLoadState };

@@ -9,7 +9,7 @@ import { refreshUser, useSessionStore } from '@/store/session';
 import { useSyncQueueStore } from '@/store/syncQueue';
 import { revokeQueuedTokens } from '@/store/tokenRevocation';
 
-import { useOnResume } from './useOnResume';
+import { useOnResume } from '../useOnResume';
 
 function syncAccount(): void {
   void revokeQueuedTokens();

@@ -4,7 +4,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { type ApiFailure, type ApiResult, describeFailure } from '@/apis/failure';
 import { playSuccessHaptic } from '@/services/haptics';
 
-import { useFormSubmit } from './useFormSubmit';
+import { useFormSubmit } from '../useFormSubmit';
 
 type CodeVerificationOptions<Values> = {
   /** Returns the email address or phone number in `values`. */

@@ -11,8 +11,8 @@ import type { MapRendererProps } from '@/services/mapRenderer';
 import type { Finder } from './useFinder';
 import { useFinderCamera } from './useFinderCamera';
 import { useMapSelection, type MapSelection } from './useMapSelection';
-import { useMeasuredSize } from './useMeasuredSize';
-import { useOnValueChange } from './useOnValueChange';
+import { useMeasuredSize } from '../useMeasuredSize';
+import { useOnValueChange } from '../useOnValueChange';
 
 /** The Near me button and the attribution below it. */
 const BOTTOM_CONTROLS_HEIGHT = MAP_ATTRIBUTION_HEIGHT + sizes.touchTarget;

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { geocodeQuery, suggestPlaces, type GeocodeResult } from '@/lib/geocoder';
 import { clearOrigin, setSearchedPlace, useSearchStore } from '@/store/search';
 
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '../useAndroidBack';
 
 type Draft = { text: string; places: GeocodeResult[]; submitError: 'not_found' | 'ambiguous' | null };
 

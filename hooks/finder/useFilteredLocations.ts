@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Directory, Location } from '@/apis/generated';
 import { filterLocations, type LocationFilters } from '@/lib/locationFilters';
 
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '../useCurrentTime';
 
 function haveSameItems(first: Location[], second: Location[]): boolean {
   return first === second || (first.length === second.length && first.every((item, index) => item === second[index]));

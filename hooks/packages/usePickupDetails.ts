@@ -7,7 +7,7 @@ import { useTimezoneOffsets } from '@/store/knownLocations';
 import { useCurrentUser } from '@/store/session';
 import { showToast } from '@/store/toast';
 
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '../useCurrentTime';
 
 type PickupDetails = {
   /** YYYY-MM-DD in the location's time zone. */

@@ -4,7 +4,7 @@ import { fitCameraToPoints, getDefaultCamera, isPointInView, type MapViewport } 
 import { areCamerasClose, type MapCamera } from '@/lib/mapCamera';
 
 import type { Finder } from './useFinder';
-import { useOnValueChange } from './useOnValueChange';
+import { useOnValueChange } from '../useOnValueChange';
 
 type FinderCamera = {
   /** Where the map is, or where it will be once a move to `cameraTarget` has ended. */

@@ -6,8 +6,8 @@ import { useCurrentUser } from '@/store/session';
 import { showToast } from '@/store/toast';
 
 import { useLocationSummary } from './useLocationSummary';
-import { useProfileUpdate } from './useProfileUpdate';
-import { useSignInLinks } from './useSignInLinks';
+import { useProfileUpdate } from '../account/useProfileUpdate';
+import { useSignInLinks } from '../account/useSignInLinks';
 
 type LocationActions = {
   isDefault: boolean;

@@ -9,7 +9,7 @@ import { applyUserRequest } from '@/store/session';
 import { showToast } from '@/store/toast';
 
 import type { CodeVerification } from './useCodeVerification';
-import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
+import { type DiscardGuard, useDiscardGuard } from '../useDiscardGuard';
 import { useEmailVerification } from './useEmailVerification';
 
 type EmailChangeState = CodeVerification<CredentialsValues> & { discardGuard: DiscardGuard };

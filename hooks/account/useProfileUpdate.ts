@@ -4,7 +4,7 @@ import { playSuccessHaptic } from '@/services/haptics';
 import { updateProfile } from '@/store/session';
 import { showToast } from '@/store/toast';
 
-import { useExclusiveAction } from './useExclusiveAction';
+import { useExclusiveAction } from '../useExclusiveAction';
 
 type ProfileUpdateAction = { saveProfile: (update: ProfileUpdate) => Promise<void>; isSaving: boolean };
 

@@ -5,7 +5,7 @@ import { getSegment, type ListedPackage, type PackageSegment } from '@/lib/packa
 import { createPackageSearch } from '@/lib/packageSearch';
 import { usePackageStore } from '@/store/packages';
 
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '../useAndroidBack';
 import { useListedPackages } from './useListedPackages';
 import { type PackageLoadState, usePackageLoadState } from './usePackageLoadState';
 

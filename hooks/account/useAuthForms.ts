@@ -17,7 +17,7 @@ import { applySessionRequest } from '@/store/account';
 
 import type { CodeVerification } from './useCodeVerification';
 import { useEmailVerification } from './useEmailVerification';
-import { useFormSubmit } from './useFormSubmit';
+import { useFormSubmit } from '../useFormSubmit';
 
 /** Returns the address that the user typed on the previous screen. */
 function useEmailParam(): string {

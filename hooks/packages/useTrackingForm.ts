@@ -12,8 +12,8 @@ import { offerPushAfterFirstPackage } from '@/store/pushOffer';
 import { useCurrentUser } from '@/store/session';
 import { showToast } from '@/store/toast';
 
-import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
-import { useFormSubmit } from './useFormSubmit';
+import { type DiscardGuard, useDiscardGuard } from '../useDiscardGuard';
+import { useFormSubmit } from '../useFormSubmit';
 
 export type TrackingFormControl = Control<TrackingFormValues, unknown, PackageDraft>;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { PositionFailure } from '@/services/device/position';
 import { requestPositionOrigin } from '@/store/search';
 
-import { useExclusiveAction } from './useExclusiveAction';
+import { useExclusiveAction } from '../useExclusiveAction';
 
 export type NearMe = {
   isLocating: boolean;

@@ -4,7 +4,7 @@ import { describeOpenState, describeTodayHours, type OpenStateDescription } from
 import { getLocalTime } from '@/lib/timezoneOffsets';
 import { useTimezoneOffsets } from '@/store/knownLocations';
 
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '../useCurrentTime';
 
 /** What follows the state: "Closes 6:00 PM" or "Today 9:00 AM – 6:00 PM". */
 export type OpenStateDetailKind = 'next_change' | 'today_hours';

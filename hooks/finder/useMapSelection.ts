@@ -3,9 +3,9 @@ import { useState } from 'react';
 import type { Location } from '@/apis/generated';
 import { playSelectionHaptic } from '@/services/haptics';
 
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '../useAndroidBack';
 import type { Finder } from './useFinder';
-import { useOnValueChange } from './useOnValueChange';
+import { useOnValueChange } from '../useOnValueChange';
 
 export type MapSelection = {
   location: Location | null;
