@@ -13,7 +13,7 @@ export const portSchema = z.coerce.number('must be a port number').int().min(0).
 
 const gatewayUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http or https URL', abort: true })
-  // `fetch` rejects such a URL with an error that quotes it.
+  // Credentials in the URL would not be sent. The gateway's token variable carries them.
   .refine((url) => !new URL(url).username && !new URL(url).password, 'must not contain a user or password')
   .optional();
 

@@ -24,6 +24,7 @@ interface PreparedStatement<Result> {
 }
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 300_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
 const clientsByTransaction = new WeakMap<Executor, pg.PoolClient>();
@@ -43,6 +44,8 @@ export async function connectDatabase({ url, logger, poolSize }: DatabaseOptions
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A new connection must prepare its statements again, so an idle one outlives pg's default of 10 seconds.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Without TCP keep-alive, a query to a host that has disappeared never fails.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,

@@ -6,7 +6,7 @@ import { calculateFees, type FeeInputs, type Fees } from './fees.ts';
 import type { Package } from './schemas.ts';
 
 /** A `Package` before its fees are calculated. */
-type PackageView = Omit<Package, keyof Fees> & FeeInputs;
+export type PackageView = Omit<Package, keyof Fees> & FeeInputs;
 
 function formatInstant(column: PgColumn): SQL {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -1,9 +1,13 @@
+import type { TypedResponse } from 'hono';
+
 import { createSessionMiddleware } from '../auth/sessions.ts';
 import { runTransaction } from '../db/client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { createRouter, type Router } from '../http/router.ts';
 import { createPackageRoute, deletePackageRoute, listPackagesRoute, updatePackageRoute } from './contract.ts';
 import { listPackages } from './listPackages.ts';
+import { stringifyPackageList } from './packageListJson.ts';
+import type { PackageList } from './schemas.ts';
 import { createPackage, deletePackage, updatePackage } from './service.ts';
 
 export function createPackageRoutes(dependencies: Dependencies): Router {
@@ -12,7 +16,9 @@ export function createPackageRoutes(dependencies: Dependencies): Router {
   const router = createRouter();
 
   router.openapi({ ...listPackagesRoute, middleware: requireSession }, async (context) => {
-    return context.json(await listPackages(dependencies, context.get('session').userId), 200);
+    const packageList = await listPackages(dependencies, context.get('session').userId);
+    const response = context.body(stringifyPackageList(packageList), 200, { 'Content-Type': 'application/json' });
+    return response as Response as Response & TypedResponse<PackageList, 200, 'json'>;
   });
 
   router.openapi({ ...createPackageRoute, middleware: requireSession }, async (context) => {

@@ -1,3 +1,5 @@
+import { request } from 'undici';
+
 import { PermanentDeliveryError, RetryAfterError } from '../senders.ts';
 
 /**
@@ -22,21 +24,19 @@ function parseRetryDelayMs(retryAfter: string): number {
 
 /** Returns the response body. Errors leave it out, because a gateway may echo a verification code. */
 export async function postJson({ url, token, headers, body, timeoutMs }: GatewayRequest): Promise<string> {
-  const response = await fetch(url, {
+  // Unlike `fetch`, this follows no redirect, whose GET could pass for a delivery, and builds no web streams.
+  const response = await request(url, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...(token ? { Authorization: `Bearer ${token}` } : {}), ...headers },
     body: JSON.stringify(body),
-    // Following a 301 or 302 would turn the POST into a GET, whose 200 would pass for a delivery.
-    redirect: 'error',
-    // With this and no redirects, the Fetch standard skips cloning the request and its body.
-    window: null,
     signal: AbortSignal.timeout(timeoutMs),
   });
-  const responseBody = await response.text();
-  if (response.ok) return responseBody;
+  const { statusCode } = response;
+  const responseBody = await response.body.text();
+  if (statusCode < 300) return responseBody;
 
-  const message = `Gateway ${new URL(url).host} responded with status ${response.status}`;
-  if (PERMANENT_STATUSES.has(response.status)) throw new PermanentDeliveryError(message);
-  const retryDelayMs = parseRetryDelayMs(response.headers.get('Retry-After') ?? '');
+  const message = `Gateway ${new URL(url).host} responded with status ${statusCode}`;
+  if (PERMANENT_STATUSES.has(statusCode)) throw new PermanentDeliveryError(message);
+  const retryDelayMs = parseRetryDelayMs(String(response.headers['retry-after'] ?? ''));
   throw retryDelayMs > 0 ? new RetryAfterError(message, retryDelayMs) : new Error(message);
 }
