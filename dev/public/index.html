@@ -25,6 +25,7 @@
       }
       input {
         outline: none;
+        text-overflow: ellipsis;
       }
     </style>
   </head>
