@@ -27,6 +27,8 @@ export function buildClusterIndex(locations: Location[]): ClusterIndex {
     extent: TILE_SIZE,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
+    // Without a JIT, leaves smaller than the default 64 build faster.
+    nodeSize: 16,
   });
   return index.load(
     locations.map((location) => ({
