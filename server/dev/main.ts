@@ -56,7 +56,7 @@ async function startDevServer(): Promise<void> {
     await httpServer.stop();
     await backend.stop();
   }, logger);
-  console.log('Log a staff event: npm --prefix server run dev:event -- <trackingNumber> [arrived|picked_up|returned]');
+  console.log('Log a staff event: npm run dev:event -- <trackingNumber> [arrived|picked_up|returned]');
   console.log(`Holdpoint API on http://localhost:${httpServer.port}. Emails, texts and pushes are printed here.`);
 }
 
