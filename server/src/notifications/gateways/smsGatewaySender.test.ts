@@ -71,10 +71,7 @@ it('ignores a malformed Retry-After', async () => {
 it('does not follow a redirect', async () => {
   const { url } = await startGateway(() => new Response(null, { status: 302, headers: { Location: '/login' } }));
 
-  await expect(createSmsGatewaySender({ url }).send(MESSAGE)).rejects.toHaveProperty(
-    'cause.message',
-    'unexpected redirect',
-  );
+  await expect(createSmsGatewaySender({ url }).send(MESSAGE)).rejects.toThrow('responded with status 302');
 });
 
 it('keeps a response that echoes the message out of the error', async () => {
