@@ -8,7 +8,7 @@ import { locationRoutes } from './locationRoutes';
 import { packageRoutes } from './packageRoutes';
 import { createErrorResponse, type FakeResponse, type Routes } from './routing';
 import { emitStaffEvent, type StaffEventDetails, type StaffStatus } from './staffEvents';
-import { createAccount, createPackage, type FakeAccount, type FakeServerState } from './state';
+import { createAccount, createPackage, createState, type FakeAccount, type FakeServerState } from './state';
 
 /** Under `lostResponse` the server applies the request and the client times out. */
 export type NetworkCondition = 'online' | 'offline' | 'timeout' | 'serverError' | 'lostResponse';
@@ -24,13 +24,7 @@ export class FakeServer {
   private responseBarrier = Promise.resolve();
 
   constructor(directory: Directory) {
-    this.state = {
-      directory,
-      accounts: new Set(),
-      sessionsByToken: new Map(),
-      codesByRecipient: new Map(),
-      messages: [],
-    };
+    this.state = createState(directory);
   }
 
   readonly adapter: AxiosAdapter = async (config) => {

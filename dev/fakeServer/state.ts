@@ -17,6 +17,10 @@ export type FakeServerState = {
 
 export const DEFAULT_PASSWORD = 'correct-horse-battery';
 
+export function createState(directory: Directory): FakeServerState {
+  return { directory, accounts: new Set(), sessionsByToken: new Map(), codesByRecipient: new Map(), messages: [] };
+}
+
 export function generateCode(): string {
   return String(randomInt(1_000_000)).padStart(6, '0');
 }
