@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { awaitWithTimeout } from '@/lib/timeout';
 import { logFailure } from '@/services/errorLog';
 import type { PushGateway, PushPermission } from '@/services/pushGateway';
 
@@ -24,8 +25,9 @@ export async function registerPushToken(gateway: PushGateway, pushToken: string)
 
 async function registerDevice(gateway: PushGateway): Promise<boolean> {
   if (!canRegister()) return false;
-  const timeout = new Promise<null>((resolve) => setTimeout(resolve, TOKEN_TIMEOUT_MS, null));
-  const pushToken = await Promise.race([gateway.getToken(), timeout]).catch(logFailure('Reading the push token'));
+  const pushToken = await awaitWithTimeout(gateway.getToken(), TOKEN_TIMEOUT_MS).catch(
+    logFailure('Reading the push token'),
+  );
   return pushToken !== null && registerPushToken(gateway, pushToken);
 }
 

@@ -2,6 +2,7 @@ import * as ExpoLocation from 'expo-location';
 import { Platform } from 'react-native';
 
 import type { Coordinates } from '@/lib/coordinates';
+import { awaitWithTimeout } from '@/lib/timeout';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const LAST_KNOWN_POSITION_MAX_AGE_MS = 30 * 60_000;
@@ -13,12 +14,8 @@ export type PositionResult = { status: 'located'; coordinates: Coordinates } | {
 
 /** Resolves with null on an error or timeout. `getCurrentPositionAsync` has no timeout of its own and can hang. */
 function getCurrentPosition(mayShowUserSettingsDialog: boolean): Promise<ExpoLocation.LocationObject | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    ExpoLocation.getCurrentPositionAsync({ accuracy: ExpoLocation.Accuracy.Balanced, mayShowUserSettingsDialog })
-      .finally(() => clearTimeout(timer))
-      .then(resolve, () => resolve(null));
-  });
+  const options = { accuracy: ExpoLocation.Accuracy.Balanced, mayShowUserSettingsDialog };
+  return awaitWithTimeout(ExpoLocation.getCurrentPositionAsync(options), POSITION_TIMEOUT_MS).catch(() => null);
 }
 
 async function readPosition(options: { mayShowUserSettingsDialog: boolean }): Promise<PositionResult> {
