@@ -5,6 +5,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { HoursInterval, Location, WeeklyHours } from '@/apis/generated';
+import { formatCalendarDate } from '@/lib/dates';
 import { parseTimeOfDay, type Opening, type OpenState } from '@/lib/openingHours';
 import { createLocalTime, type LocalTime } from '@/lib/timezoneOffsets';
 
@@ -66,7 +67,7 @@ export function buildDailyHoursRows(location: Location, localTime: LocalTime): D
       isToday,
       dayLabel: isToday ? 'Today' : format(parseISO(date), 'EEEE'),
       hoursLines: location.closedDates.includes(date)
-        ? [`Closed on ${format(parseISO(date), 'MMM d')}`]
+        ? [`Closed on ${formatCalendarDate(date)}`]
         : formatIntervals(location.hours.days[weekday] ?? []),
     };
   });

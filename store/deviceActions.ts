@@ -7,7 +7,7 @@ import { buildDirectionsUrl } from '@/lib/directions';
 import { logFailure } from '@/services/errorLog';
 import { playSuccessHaptic } from '@/services/haptics';
 
-import { showToast } from './toast';
+import { showToast, type ToastTone } from './toast';
 
 /** Copies `text` and confirms with the toast "`label` copied". Resolves to whether it was copied. */
 export async function copyText(text: string, label: string): Promise<boolean> {
@@ -22,8 +22,8 @@ export async function copyText(text: string, label: string): Promise<boolean> {
 }
 
 /** Opens `url` in another app, or shows `failureMessage` as a toast. */
-export async function openExternalUrl(url: string, failureMessage: string): Promise<void> {
-  await openURL(url).catch(() => showToast(failureMessage, 'danger'));
+export async function openExternalUrl(url: string, failureMessage: string, tone: ToastTone = 'danger'): Promise<void> {
+  await openURL(url).catch(() => showToast(failureMessage, tone));
 }
 
 export function openDirections(destination: Coordinates): Promise<void> {

@@ -1,7 +1,6 @@
-import { openURL } from 'expo-linking';
-
 import type { Location } from '@/apis/generated';
 import { formatPhone } from '@/lib/phone';
+import { openExternalUrl } from '@/store/deviceActions';
 import { useCurrentUser } from '@/store/session';
 import { showToast } from '@/store/toast';
 
@@ -30,10 +29,8 @@ export function useLocationActions(location: Location): LocationActions {
   }
 
   async function callLocation(): Promise<void> {
-    // openURL rejects both on a device that cannot call and when the user cancels, so the toast suits either.
-    await openURL(`tel:${location.phone}`).catch(() =>
-      showToast(`Store phone: ${formatPhone(location.phone)}`, 'info'),
-    );
+    // Opening fails both on a device that cannot call and when the user cancels, so the toast suits either.
+    await openExternalUrl(`tel:${location.phone}`, `Store phone: ${formatPhone(location.phone)}`, 'info');
   }
 
   return { isDefault, isSavingDefault, setAsDefault, callLocation };
